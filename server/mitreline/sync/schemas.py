@@ -1,0 +1,39 @@
+from typing import Literal
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field, SkipValidation
+
+from mitreline.schemas import Schema
+from mitreline.sync.records import SyncRecord
+
+
+class PushRequest(Schema):
+    # Each record is validated on its own, so that one invalid record does not fail the batch.
+    records: list[SkipValidation[SyncRecord]] = Field(max_length=500)
+
+
+class RecordError(Schema):
+    code: Literal["invalid_record", "forbidden", "invalid_reference"]
+    message: str
+
+
+class PushResult(Schema):
+    """The outcome for the record at the same index of the request."""
+
+    type: str | None
+    id: str | None
+    status: Literal["applied", "superseded", "rejected"]
+    record: SyncRecord | None = Field(description="The stored version, if there is one.")
+    error: RecordError | None
+
+
+class PushResponse(Schema):
+    results: list[PushResult]
+
+
+class PullResponse(Schema):
+    records: list[SyncRecord]
+    cursor: AwareDatetime
+    has_more: bool
+    server_time: AwareDatetime
+    database_epoch: UUID

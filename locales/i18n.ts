@@ -1,0 +1,33 @@
+import { createInstance, type i18n } from 'i18next';
+
+import { en } from './en';
+import { es } from './es';
+import { it } from './it';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+/** Each language's name in that language. */
+export const LANGUAGE_NAMES = { en: 'English', es: 'Español', it: 'Italiano' } as const;
+
+export type Language = keyof typeof LANGUAGE_NAMES;
+
+export function isLanguage(code: string | null): code is Language {
+  return code !== null && Object.hasOwn(LANGUAGE_NAMES, code);
+}
+
+export function createI18n(language: Language): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    fallbackLng: 'en',
+    resources: { en: { translation: en }, es: { translation: es }, it: { translation: it } },
+    initAsync: false,
+    // React renders values as text, and documents escape the translated string as a whole.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}

@@ -13,6 +13,7 @@ export const colors = {
   page: '#f8fafc',
   card: '#ffffff',
   fill: '#f3f4f6',
+  track: '#eceef2',
   border: '#e5e7eb',
   inputBorder: '#8b93a1',
   secondaryText: '#5f6775',

@@ -1,0 +1,28 @@
+import { Text, type TextProps } from 'react-native';
+
+import { colors, typography } from '@/constants/theme';
+
+type Props = TextProps & {
+  variant?: keyof typeof typography;
+  color?: string;
+  isCentered?: boolean;
+};
+
+/** Beyond this scale a four-digit measurement no longer fits its field on a small phone. */
+export const MAX_FONT_SCALE = 1.6;
+
+export function AppText({
+  variant = 'body',
+  color = colors.navy,
+  isCentered,
+  style,
+  ...textProps
+}: Props) {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[typography[variant], { color }, isCentered && { textAlign: 'center' }, style]}
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { colors, sizes, spacing, typography } from '@/constants/theme';
+
+import { AppText, MAX_FONT_SCALE } from './AppText';
+import { controlStyles, Field, type FieldProps } from './Field';
+import { Icon, type IconName } from './Icon';
+
+export type TextFieldProps = FieldProps &
+  Omit<TextInputProps, 'style'> & {
+    ref?: Ref<TextInput>;
+    icon?: IconName;
+    unit?: string;
+    /** A control inside the box, after the text. */
+    trailing?: ReactNode;
+    /** Large figures, a numeric keypad with a Next key, and select-all on focus. */
+    isMeasurement?: boolean;
+  };
+
+const MEASUREMENT_PROPS = {
+  keyboardType: 'number-pad',
+  returnKeyType: 'next',
+  selectTextOnFocus: true,
+} as const;
+
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  style,
+  icon,
+  unit,
+  trailing,
+  isMeasurement,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  const { readOnly, multiline } = inputProps;
+  return (
+    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
+      <View
+        style={[
+          controlStyles.box,
+          !!trailing && styles.boxWithTrailing,
+          isFocused && !readOnly && controlStyles.focused,
+          !!error && controlStyles.invalid,
+          readOnly && controlStyles.readOnly,
+        ]}
+      >
+        {icon && <Icon name={icon} color={isFocused ? colors.orangeText : colors.secondaryText} />}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={colors.secondaryText}
+          {...(isMeasurement && MEASUREMENT_PROPS)}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            isMeasurement ? typography.measurement : typography.body,
+            multiline && styles.multiline,
+          ]}
+        />
+        {!!unit && (
+          <AppText variant="caption" color={colors.secondaryText} aria-hidden>
+            {unit}
+          </AppText>
+        )}
+        {trailing}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  boxWithTrailing: { paddingRight: 0 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    padding: 0,
+    color: colors.navy,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 88, paddingVertical: spacing.md, textAlignVertical: 'top' },
+});

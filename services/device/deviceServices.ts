@@ -31,11 +31,14 @@ export type Connectivity = {
   onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe;
 };
 
-/** Pages are A4. `fileName` includes the extension; characters illegal in it are replaced. */
+/**
+ * Pages are A4. Android reads the margin from the HTML's `@page` rule and iOS from `marginMm`, so
+ * the two must agree. `fileName` includes the extension; characters illegal in it are replaced.
+ */
 export type DocumentOutput = {
   /** Resolves also when the user cancels the print dialog. */
-  print(html: string): Promise<void>;
-  sharePdf(html: string, fileName: string): Promise<void>;
+  print(html: string, marginMm: number): Promise<void>;
+  sharePdf(html: string, fileName: string, marginMm: number): Promise<void>;
   shareCsv(text: string, fileName: string): Promise<void>;
   shareText(text: string): Promise<void>;
 };
@@ -75,7 +78,8 @@ export type ImageEncoder = {
   encodeJpegDataUri(sourceUri: string, options: JpegOptions): Promise<string>;
 };
 
-export type AudioRecording = {
+export type AudioRecorder = {
+  start(): Promise<void>;
   /** Resolves to the finished temporary file. */
   stop(): Promise<{ uri: string; durationSeconds: number }>;
 };
@@ -87,8 +91,9 @@ export type AudioPlayback = { stop(): void };
 export type Audio = {
   /** Prompts the user if the system still allows it. Resolves to whether access is granted. */
   requestPermission(): Promise<boolean>;
-  startRecording(): Promise<AudioRecording>;
-  startPlayback(uri: string, onStatus: (status: PlaybackStatus) => void): AudioPlayback;
+  /** A hook, because expo-audio ties the native recorder to the lifetime of a component. */
+  useRecorder(): AudioRecorder;
+  startPlayback(uri: string, onStatus: (status: PlaybackStatus) => void): Promise<AudioPlayback>;
 };
 
 export type HapticFeedback = 'selection' | 'success' | 'warning' | 'error';

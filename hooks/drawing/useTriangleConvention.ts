@@ -1,0 +1,5 @@
+import type { TriangleConvention } from '@/domain/drawing/drawableOpening';
+
+export function useTriangleConvention(): TriangleConvention {
+  return 'handle';
+}

@@ -1,0 +1,44 @@
+import { eq } from 'drizzle-orm';
+
+import type { Sql, WriteContext } from './database';
+import { settings } from './schema';
+
+export type Settings = {
+  default_kerf_mm: number;
+  catalog_etag: string | null;
+  /** Server time minus device time. */
+  clock_offset_ms: number;
+  database_epoch: string | null;
+  is_first_pull_complete: boolean;
+  pull_cursor: string | null;
+};
+
+const DEFAULT_SETTINGS: Settings = {
+  default_kerf_mm: 4,
+  catalog_etag: null,
+  clock_offset_ms: 0,
+  database_epoch: null,
+  is_first_pull_complete: false,
+  pull_cursor: null,
+};
+
+export async function selectSetting<Key extends keyof Settings>(
+  db: Sql,
+  key: Key,
+): Promise<Settings[Key]> {
+  const [row] = await db.select().from(settings).where(eq(settings.key, key));
+  return row ? (row.value as Settings[Key]) : DEFAULT_SETTINGS[key];
+}
+
+export async function writeSetting<Key extends keyof Settings>(
+  { db, changedTopics }: WriteContext,
+  key: Key,
+  value: Settings[Key],
+): Promise<void> {
+  if ((await selectSetting(db, key)) === value) return;
+  await db
+    .insert(settings)
+    .values({ key, value })
+    .onConflictDoUpdate({ target: settings.key, set: { value } });
+  changedTopics.add(`settings:${key}`);
+}

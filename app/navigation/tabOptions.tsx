@@ -1,0 +1,38 @@
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { colors } from '@/constants/theme';
+import { useIsTablet } from '@/hooks/useIsTablet';
+
+/** The icons that have an outline form as well as a filled one. */
+type TabIconName = {
+  [Name in IconName]: `${Name}-outline` extends IconName ? Name : never;
+}[IconName];
+
+const TAB_BAR_HEIGHT = 58;
+
+export function useTabBarOptions(): BottomTabNavigationOptions {
+  const insets = useSafeAreaInsets();
+  const isTablet = useIsTablet();
+  return {
+    tabBarActiveTintColor: colors.orangeText,
+    tabBarInactiveTintColor: colors.secondaryText,
+    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+    tabBarLabelPosition: isTablet ? 'beside-icon' : 'below-icon',
+    tabBarLabelStyle: isTablet
+      ? { fontSize: 14, fontWeight: '600' }
+      : { fontSize: 11, lineHeight: 16, fontWeight: '600', marginHorizontal: -5, maxWidth: 80 },
+    tabBarAllowFontScaling: false,
+    sceneStyle: { paddingLeft: insets.left, paddingRight: insets.right },
+  };
+}
+
+export function buildTabOptions(title: string, icon: TabIconName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused, color }) => (
+      <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
+    ),
+  };
+}

@@ -39,7 +39,7 @@ export function createRecordReader(query: RunQuery): RecordReader {
     condition?: SQL,
   ): Promise<Entity<Type>[]> {
     const rows = await query(topics, (db) => selectLiveRows(db, type, condition));
-    return rows.map((row) => toEntity<Type>(row));
+    return rows.map((row) => toEntity<object>(row) as Entity<Type>);
   }
 
   const getMany: RecordReader['getMany'] = (type, ids) =>

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 
-import type { Entity, RecordOf, RecordType, SyncRecord } from '@/types/records';
+import type { RecordOf, RecordType, SyncRecord } from '@/types/records';
 
 import { buildKeyConditions, formatRecordKey, type RecordKey } from './bulkSql';
 import type { Sql } from './database';
@@ -42,9 +42,8 @@ export function toSyncRecord({ parent_id, is_local_edit, ...record }: RecordRow)
   return record;
 }
 
-export function toEntity<Type extends RecordType>(record: RecordOf<Type>): Entity<Type> {
-  const data: RecordOf<Type>['data'] = record.data;
-  return { ...data, id: record.id };
+export function toEntity<Data>(record: { id: string; data: Data }): Data & { id: string } {
+  return { ...record.data, id: record.id };
 }
 
 function getEditableData(record: SyncRecord): SyncRecord['data'] {

@@ -1,13 +1,12 @@
 import type { TFunction } from 'i18next';
 
 import type { TriangleConvention } from '@/domain/drawing/drawableOpening';
-import type { Language } from '@/locales/i18n';
 import type { Project } from '@/types/records';
 
 /** What every document of a project needs besides its own content. */
 export type DocumentContext = {
   t: TFunction;
-  language: Language;
+  language: string;
   /** Whether the device's region writes 3,5 for 3.5, whatever the app's language. */
   hasDecimalComma: boolean;
   date: Date;

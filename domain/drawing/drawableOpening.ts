@@ -11,6 +11,9 @@ export type DrawableOpening = FrameMeasurements &
 
 export type TriangleConvention = Company['triangle_points_to'];
 
+/** Applies until the company's record has been pulled. */
+export const DEFAULT_TRIANGLE_CONVENTION: TriangleConvention = 'handle';
+
 export type Hand = NonNullable<Section['hinge']>;
 
 /** Returns the hinge side of the section's active leaf, or null if none has been chosen. */

@@ -1,0 +1,68 @@
+import { isOutOfSquare } from '@/domain/opening/getFrameSize';
+import type { CalculationError, Opening } from '@/types/records';
+
+export type Finding =
+  | { kind: 'calculation_error'; error: CalculationError }
+  | { kind: 'implausible_diagonal'; diagonal_mm: number; expected_mm: number }
+  | { kind: 'out_of_square'; difference_mm: number; tolerance_mm: number }
+  | { kind: 'repeated_reference'; openingCount: number };
+
+export type FlaggedOpening = { opening: Opening; findings: Finding[] };
+
+export type SurveyCheck = { flaggedOpenings: FlaggedOpening[]; openingsWithoutGap: Opening[] };
+
+// A racked opening moves each diagonal by half their difference, which is rarely over 40 mm.
+const MIN_DIAGONAL_DEVIATION_MM = 20;
+const RELATIVE_DIAGONAL_DEVIATION = 0.015;
+
+function findImplausibleDiagonals(opening: Opening): Finding[] {
+  const expected_mm = Math.round(Math.hypot(opening.width_mm, opening.height_mm));
+  const maxDeviation = Math.max(
+    MIN_DIAGONAL_DEVIATION_MM,
+    expected_mm * RELATIVE_DIAGONAL_DEVIATION,
+  );
+  return [...new Set([opening.diag1_mm, opening.diag2_mm])]
+    .filter((diagonal_mm) => diagonal_mm !== null)
+    .filter((diagonal_mm) => Math.abs(diagonal_mm - expected_mm) > maxDeviation)
+    .map((diagonal_mm) => ({ kind: 'implausible_diagonal', diagonal_mm, expected_mm }));
+}
+
+function listFindings(opening: Opening, sameReferenceCount: number): Finding[] {
+  const { diag1_mm, diag2_mm, tolerance_mm } = opening;
+  const [error] = opening.calculation_errors;
+  const findings = findImplausibleDiagonals(opening);
+  if (error) findings.unshift({ kind: 'calculation_error', error });
+  if (diag1_mm !== null && diag2_mm !== null && isOutOfSquare(opening)) {
+    const difference_mm = Math.abs(diag1_mm - diag2_mm);
+    findings.push({ kind: 'out_of_square', difference_mm, tolerance_mm });
+  }
+  if (sameReferenceCount > 1) {
+    findings.push({ kind: 'repeated_reference', openingCount: sameReferenceCount });
+  }
+  return findings;
+}
+
+/** "W1", "w1" and "W 1" would be confused on a label, so they count as one reference. */
+function normalizeReference(reference: string): string {
+  return reference.replace(/\s/g, '').toLowerCase();
+}
+
+export function hasFittingGap(opening: Opening): boolean {
+  const { gap_left_mm, gap_right_mm, gap_top_mm, gap_bottom_mm } = opening;
+  return [gap_left_mm, gap_right_mm, gap_top_mm, gap_bottom_mm].some((gap) => gap !== 0);
+}
+
+/** Finds what is worth measuring again before leaving the site. Keeps the order of `openings`. */
+export function checkSurvey(openings: Opening[]): SurveyCheck {
+  const referenceCounts = new Map<string, number>();
+  const getReferenceCount = ({ ref }: Opening) => referenceCounts.get(normalizeReference(ref)) ?? 0;
+  for (const opening of openings) {
+    referenceCounts.set(normalizeReference(opening.ref), getReferenceCount(opening) + 1);
+  }
+  return {
+    flaggedOpenings: openings
+      .map((opening) => ({ opening, findings: listFindings(opening, getReferenceCount(opening)) }))
+      .filter(({ findings }) => findings.length > 0),
+    openingsWithoutGap: openings.filter((opening) => !hasFittingGap(opening)),
+  };
+}

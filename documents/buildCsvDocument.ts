@@ -1,8 +1,21 @@
 import Papa from 'papaparse';
 
+import { hasCalculationError } from '@/domain/material-lists/hasCalculationError';
+import type { en } from '@/locales/en';
+import type { Opening } from '@/types/records';
+
 import { type CsvDocument, type DocumentContext, formatFileName } from './documentContext';
 
-export type CsvRow = (string | number | null)[];
+type ColumnKey = keyof typeof en.documents.columns;
+type CsvRecord = Partial<Record<ColumnKey, string | number | null>>;
+
+type Content = {
+  title: string;
+  columns: ColumnKey[];
+  records: CsvRecord[];
+  /** Those with a calculation error are named in the "opening" and "note" columns of extra rows. */
+  openings: readonly Opening[];
+};
 
 /** Without it, Excel reads UTF-8 as the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -13,12 +26,16 @@ const BYTE_ORDER_MARK = '\uFEFF';
  */
 const MISREAD_TEXT_PATTERN = /^[=+\-@\t\r]|^\d{1,2}([/-]\d{1,2}){1,2}$/;
 
-export function buildCsvDocument(
-  context: DocumentContext,
-  { title, rows }: { title: string; rows: CsvRow[] },
-): CsvDocument {
-  const text = Papa.unparse(rows, {
-    delimiter: context.hasDecimalComma ? ';' : ',',
+export function buildCsvDocument(context: DocumentContext, content: Content): CsvDocument {
+  const { t, hasDecimalComma } = context;
+  const { title, columns, records, openings } = content;
+  const leftOutRecords: CsvRecord[] = openings
+    .filter(hasCalculationError)
+    .map(({ ref, room }) => ({ opening: ref, room, note: t('documents.leftOutNote') }));
+  const headings = columns.map((key) => t(`documents.columns.${key}`));
+  const rows = [...records, ...leftOutRecords].map((record) => columns.map((key) => record[key]));
+  const text = Papa.unparse([headings, ...rows], {
+    delimiter: hasDecimalComma ? ';' : ',',
     escapeFormulae: MISREAD_TEXT_PATTERN,
   });
   return { text: BYTE_ORDER_MARK + text, fileName: formatFileName(context, title, 'csv') };

@@ -1,6 +1,41 @@
-import type { ProjectTabProps } from '@/app/navigation/routes';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { useTranslation } from 'react-i18next';
 
-export function ProductionScreen({ route }: ProjectTabProps<'Production'>) {
-  return <EmptyState icon="construct-outline" title={route.name} />;
+import type { ProjectTabProps } from '@/app/navigation/routes';
+import { NoOpeningsState } from '@/components/cutting-list/NoOpeningsState';
+import { ProductionBoard } from '@/components/production/ProductionBoard';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { useProjectProgress } from '@/hooks/production/useProjectProgress';
+import { useOpeningsWithVariants } from '@/hooks/projects/useOpeningsWithVariants';
+
+export function ProductionScreen({ navigation, route }: ProjectTabProps<'Production'>) {
+  const { t } = useTranslation();
+  const { projectId } = route.params;
+  const openingsQuery = useOpeningsWithVariants(projectId);
+  const progressQuery = useProjectProgress(projectId);
+
+  if (openingsQuery.data?.length === 0) {
+    return (
+      <NoOpeningsState
+        icon="construct-outline"
+        title={t('production.board.emptyTitle')}
+        message={t('production.board.emptyMessage')}
+        onAddOpening={() => navigation.navigate('OpeningEditor', { projectId })}
+      />
+    );
+  }
+  return (
+    <QueryContent query={openingsQuery}>
+      {(items) => (
+        <QueryContent query={progressQuery}>
+          {(progressById) => (
+            <ProductionBoard
+              openings={items.map(({ opening }) => opening)}
+              progressById={progressById}
+              onOpenChecklist={(openingId) => navigation.navigate('Checklist', { openingId })}
+            />
+          )}
+        </QueryContent>
+      )}
+    </QueryContent>
+  );
 }

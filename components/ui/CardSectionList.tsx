@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '@/constants/theme';
+
+import { layoutStyles } from './layoutStyles';
+
+type Group<Row> = { key: string; rows: readonly Row[] };
+
+type Props<Row, ListGroup extends Group<Row>> = {
+  groups: readonly (ListGroup & Group<Row>)[];
+  getRowKey: (row: Row) => string;
+  renderGroupHeader: (group: ListGroup) => ReactElement;
+  renderRow: (row: Row) => ReactElement;
+  header: ReactNode;
+  emptyState: ReactElement;
+};
+
+/** Shows each group as one card while virtualizing its rows, since a group can have thousands. */
+export function CardSectionList<Row, ListGroup extends Group<Row>>({
+  groups,
+  getRowKey,
+  renderGroupHeader,
+  renderRow,
+  header,
+  emptyState,
+}: Props<Row, ListGroup>) {
+  return (
+    <SectionList
+      sections={groups.map((group) => ({ key: group.key, data: group.rows, group }))}
+      keyExtractor={getRowKey}
+      renderSectionHeader={({ section }) => (
+        <View style={[styles.slice, styles.top]}>{renderGroupHeader(section.group)}</View>
+      )}
+      renderItem={({ item }) => (
+        <View style={styles.slice}>
+          <View style={styles.row}>{renderRow(item)}</View>
+        </View>
+      )}
+      renderSectionFooter={() => <View style={[styles.slice, styles.bottom]} />}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListEmptyComponent={emptyState}
+      stickySectionHeadersEnabled={false}
+      initialNumToRender={24}
+      contentContainerStyle={[layoutStyles.wideContent, styles.content]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 0 },
+  header: { gap: spacing.md },
+  slice: {
+    paddingHorizontal: spacing.md,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  top: {
+    marginTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  row: { borderTopWidth: 1, borderTopColor: colors.fill },
+  bottom: {
+    height: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+});

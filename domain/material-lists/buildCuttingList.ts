@@ -1,0 +1,57 @@
+import type { TFunction } from 'i18next';
+
+import type { OpeningWithVariant } from '@/domain/opening/openingWithVariant';
+import type { CutPiece, ProfileRole, Variant } from '@/types/records';
+import { groupBy } from '@/utils/groupBy';
+
+export type PieceRow = OpeningWithVariant & { piece: CutPiece };
+
+/** The pieces of one profile in one colour and finish, longest first. */
+export type ProfileGroup = {
+  key: string;
+  code: string;
+  /** The manufacturer, or the series if it has none. Different suppliers can use the same code. */
+  supplierName: string;
+  variant: Variant | null;
+  roles: ProfileRole[];
+  rows: PieceRow[];
+};
+
+const ROLE_ORDER: ProfileRole[] = ['frame', 'sash', 'mullion', 'transom', 'bead', 'other'];
+
+/** Groups the pieces by profile, in the order of assembly: frames first and beads last. */
+export function buildCuttingList(openings: readonly OpeningWithVariant[]): ProfileGroup[] {
+  const rows = openings.flatMap((item) =>
+    item.opening.cut_pieces.map((piece) => ({ ...item, piece })),
+  );
+  const rowsInRoleOrder = ROLE_ORDER.flatMap((role) =>
+    rows.filter(({ piece }) => piece.role === role),
+  );
+  return [...groupBy(rowsInRoleOrder, getGroupKey)].map(([key, groupRows]) => {
+    const { opening, variant, piece } = groupRows[0]!;
+    return {
+      key,
+      code: piece.code,
+      supplierName: opening.series_manufacturer ?? opening.series_name,
+      variant,
+      roles: [...new Set(groupRows.map((row) => row.piece.role))],
+      rows: groupRows.sort((first, second) => second.piece.length_mm - first.piece.length_mm),
+    };
+  });
+}
+
+function getGroupKey({ opening, variant, piece }: PieceRow): string {
+  const supplier = opening.series_manufacturer ?? opening.series_id;
+  return JSON.stringify([supplier, piece.code, variant?.color, variant?.finish]);
+}
+
+/** Returns, for example, "Sash, mullion". */
+export function formatRoles(t: TFunction, roles: readonly ProfileRole[]): string {
+  const names = roles.map((role) => t(`common.profileRole.${role}`));
+  return names.map((name, index) => (index === 0 ? name : name.toLowerCase())).join(', ');
+}
+
+/** A profile need not have a name. */
+export function formatPieceName(t: TFunction, { name, role }: CutPiece): string {
+  return name || t(`common.profileRole.${role}`);
+}

@@ -1,0 +1,40 @@
+import type { UseMutateFunction } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useDeviceServices } from '@/contexts/DeviceServicesContext';
+import { useShowToast } from '@/contexts/ToastContext';
+import type { PieceUnit } from '@/domain/production/pieceChecks';
+import { useDatabaseMutation } from '@/hooks/database/useDatabaseMutation';
+import { setOpeningStage, setPiecesChecked } from '@/services/database/repositories/production';
+import type { HapticFeedback } from '@/services/device/deviceServices';
+import type { Opening, OpeningStage } from '@/types/records';
+
+type CheckChange = { units: readonly PieceUnit[]; checked: boolean };
+
+/** An operator may not be looking at the screen, so both outcomes are also felt. */
+function useFeedbackCallbacks(successFeedback: HapticFeedback) {
+  const { t } = useTranslation();
+  const { haptics } = useDeviceServices();
+  const showToast = useShowToast();
+  return {
+    onSuccess: () => haptics.trigger(successFeedback),
+    onError: () => {
+      haptics.trigger('error');
+      showToast({ message: t('common.states.saveFailed'), isError: true });
+    },
+  };
+}
+
+export function useSetPiecesChecked(): UseMutateFunction<void, Error, CheckChange> {
+  return useDatabaseMutation(
+    (store, { units, checked }: CheckChange) => setPiecesChecked(store, units, checked),
+    useFeedbackCallbacks('selection'),
+  ).mutate;
+}
+
+export function useSetOpeningStage(opening: Opening): (stage: OpeningStage['stage']) => void {
+  return useDatabaseMutation(
+    (store, stage: OpeningStage['stage']) => setOpeningStage(store, opening, stage),
+    useFeedbackCallbacks('success'),
+  ).mutate;
+}

@@ -19,3 +19,13 @@ export function hasCellVariables(scope: Scope): boolean {
 export function appliesToCell(rule: ScopedRule, cell: Pick<Cell, 'kind' | 'leaf_count'>): boolean {
   return rule.scope === cell.kind && (rule.leaf_count ?? cell.leaf_count) === cell.leaf_count;
 }
+
+export function hasLeaves(scope: Scope): boolean {
+  return scope === 'sliding' || scope === 'hinged';
+}
+
+/** Gives `scope` with its usual leaf count. */
+export function buildScopedRule(scope: Scope): ScopedRule {
+  if (!isKindScope(scope)) return { scope, leaf_count: null };
+  return { scope, leaf_count: scope === 'sliding' ? 2 : 1 };
+}

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+import type { PieceChange } from '@/domain/cut-list/listChangedLengths';
+import { formatAngles } from '@/domain/drawing/cutShape';
+import type { CutPiece } from '@/types/records';
+
+import { ChangeRow } from './ChangeRow';
+
+export function PieceChangeList({ changes }: { changes: readonly PieceChange[] }) {
+  return (
+    <View style={styles.list}>
+      {changes.map(({ code, name, before, after }, index) => (
+        <ChangeRow
+          key={index}
+          title={[code, name].filter(Boolean).join(' · ')}
+          before={formatPiece(before, after)}
+          after={formatPiece(after, before)}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Gives the length, with the quantity and the angles only where they differ from `other`. */
+function formatPiece(piece: CutPiece | null, other: CutPiece | null): string {
+  if (!piece) return '';
+  const quantity = piece.qty === other?.qty ? '' : `${piece.qty} × `;
+  const angles = formatAngles(piece);
+  const hasOtherAngles = other !== null && formatAngles(other) !== angles;
+  return `${quantity}${piece.length_mm}${hasOtherAngles ? ` ${angles}` : ''}`;
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm },
+});

@@ -1,0 +1,62 @@
+import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { parseColor } from '@/domain/variant/parseColor';
+import type { VariantFormValues } from '@/domain/variant/variantForm';
+
+import { ColorPresets } from './ColorPresets';
+
+type Props = { form: UseFormReturn<VariantFormValues>; openingCount: number };
+
+export function VariantFields({ form, openingCount }: Props) {
+  const { t } = useTranslation();
+  const { control, setValue, setFocus } = form;
+  const { dirtyFields } = useFormState({ control });
+  const colorText = useWatch({ control, name: 'color' });
+  return (
+    <>
+      <ColorPresets
+        selectedColor={parseColor(t, colorText)}
+        onSelect={(colorName) =>
+          setValue('color', colorName, { shouldDirty: true, shouldValidate: true })
+        }
+      />
+      <FormTextField
+        control={control}
+        name="color"
+        label={t('projects.variant.color')}
+        hint={t('projects.variant.colorHint')}
+        autoCorrect={false}
+        selectTextOnFocus
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('finish')}
+      />
+      <FormTextField
+        control={control}
+        name="finish"
+        label={t('projects.variant.finish')}
+        placeholder={t('projects.variant.finishPlaceholder')}
+        autoCapitalize="none"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('name')}
+      />
+      {openingCount > 0 && (dirtyFields.color || dirtyFields.finish) && (
+        <Banner
+          tone="warning"
+          message={t('projects.variant.colorChange', { count: openingCount })}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('projects.variant.name')}
+        hint={t('projects.variant.nameHint')}
+        returnKeyType="done"
+      />
+    </>
+  );
+}

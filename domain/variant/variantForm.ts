@@ -1,0 +1,37 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+import { FIELD_LIMITS } from '@/constants/fieldLimits';
+import { buildTextSchema } from '@/domain/input/fieldSchemas';
+import type { Variant } from '@/types/records';
+import { normalizeSearchText } from '@/utils/normalizeSearchText';
+
+import { parseColor } from './parseColor';
+import { formatColor } from './variantColor';
+
+export type VariantFormValues = Pick<Variant, 'name' | 'color' | 'finish'>;
+
+/** A blank name becomes the colour and finish. The name must differ from `otherNames`. */
+export function buildVariantFormSchema(t: TFunction, otherNames: readonly string[]) {
+  const limits = FIELD_LIMITS.VariantData;
+  const takenNames = new Set(otherNames.map(normalizeSearchText));
+  return z
+    .object({
+      color: buildTextSchema(t, limits.color).transform((text) => parseColor(t, text)),
+      finish: buildTextSchema(t, limits.finish),
+      name: buildTextSchema(t, { maxLength: limits.name.maxLength }),
+    })
+    .transform((values) => ({
+      ...values,
+      name: values.name || formatColor(t, values).slice(0, limits.name.maxLength),
+    }))
+    .refine(({ name }) => !takenNames.has(normalizeSearchText(name)), {
+      path: ['name'],
+      message: t('projects.variant.nameTaken'),
+    });
+}
+
+export function toVariantFormValues(t: TFunction, variant: Variant): VariantFormValues {
+  const { name, color, finish } = variant;
+  return { name, finish, color: formatColor(t, { color, finish: '' }) };
+}

@@ -47,6 +47,7 @@ export const PAGE_STYLES = html`<style>
     break-after: avoid;
   }
   h2 small {
+    margin-left: 6px;
     font-size: 12px;
     font-weight: 400;
   }
@@ -130,16 +131,16 @@ export const PAGE_STYLES = html`<style>
     font-weight: 700;
   }
   .measurement {
+    padding-right: 16px;
     text-align: right;
   }
   td svg {
-    margin: 0 6px 0 12px;
+    margin-right: 6px;
     vertical-align: middle;
   }
   .checkbox {
     width: 13px;
     height: 13px;
     border: 1.5px solid;
-    border-radius: 3px;
   }
 </style>`;

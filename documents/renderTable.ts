@@ -13,8 +13,8 @@ export type Column<Row> = {
 
 type Table<Row> = { title: HtmlValue; columns: readonly Column<Row>[]; rows: readonly Row[] };
 
-/** Two blocks fit on a page. */
-const ROWS_PER_BLOCK = 15;
+/** Two blocks of this size fit on a page. */
+const TARGET_ROWS_PER_BLOCK = 15;
 
 /**
  * Renders a titled table in unbreakable blocks, each with the title and the column headings. WebKit
@@ -29,22 +29,31 @@ export function renderTable<Row>(t: TFunction, { title, columns, rows }: Table<R
     html`<tr>
       ${columns.map(({ kind, renderCell }) => html`<td class="${kind}">${renderCell(row)}</td>`)}
     </tr>`;
-  const blockCount = Math.ceil(rows.length / ROWS_PER_BLOCK);
-  const blocks = Array.from({ length: blockCount }, (_, index) => {
-    const blockRows = rows.slice(index * ROWS_PER_BLOCK, (index + 1) * ROWS_PER_BLOCK);
-    return html`<section class="unbroken">
-      <h2>${title} ${index > 0 && html`<small>${t('documents.continued')}</small>`}</h2>
-      <table>
-        <thead>
-          <tr>
-            ${headings}
-          </tr>
-        </thead>
-        <tbody>
-          ${blockRows.map(renderRow)}
-        </tbody>
-      </table>
-    </section>`;
-  });
+  const blocks = splitIntoBlocks(rows).map(
+    (blockRows, index) =>
+      html`<section class="unbroken">
+        <h2>${title} ${index > 0 && html`<small>${t('documents.continued')}</small>`}</h2>
+        <table>
+          <thead>
+            <tr>
+              ${headings}
+            </tr>
+          </thead>
+          <tbody>
+            ${blockRows.map(renderRow)}
+          </tbody>
+        </table>
+      </section>`,
+  );
   return html`${blocks}`;
+}
+
+/** Blocks are of nearly equal size, so that the last is never a row or two. */
+function splitIntoBlocks<Row>(rows: readonly Row[]): Row[][] {
+  if (rows.length === 0) return [];
+  const blockCount = Math.max(1, Math.round(rows.length / TARGET_ROWS_PER_BLOCK));
+  const getStart = (index: number) => Math.round((index * rows.length) / blockCount);
+  return Array.from({ length: blockCount }, (_, index) =>
+    rows.slice(getStart(index), getStart(index + 1)),
+  );
 }

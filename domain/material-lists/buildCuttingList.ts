@@ -21,8 +21,8 @@ const ROLE_ORDER: ProfileRole[] = ['frame', 'sash', 'mullion', 'transom', 'bead'
 
 /** Groups the pieces by profile, in the order of assembly: frames first and beads last. */
 export function buildCuttingList(openings: readonly OpeningWithVariant[]): ProfileGroup[] {
-  const rows = openings.flatMap((item) =>
-    item.opening.cut_pieces.map((piece) => ({ ...item, piece })),
+  const rows = openings.flatMap(({ opening, variant }) =>
+    opening.cut_pieces.map((piece) => ({ opening, variant, piece })),
   );
   const rowsInRoleOrder = ROLE_ORDER.flatMap((role) =>
     rows.filter(({ piece }) => piece.role === role),

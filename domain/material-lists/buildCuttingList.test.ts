@@ -1,0 +1,48 @@
+import { buildCutPiece, buildOpening, buildVariant } from '@/test/factories';
+
+import { buildCuttingList } from './buildCuttingList';
+
+function buildItem(openingFields = {}, variantFields = {}) {
+  return {
+    opening: buildOpening({ series_id: 'series', ...openingFields }),
+    variant: buildVariant(variantFields),
+  };
+}
+
+test('lists the pieces of one profile together, longest first', () => {
+  const groups = buildCuttingList([
+    buildItem({ ref: 'W1', width_mm: 900 }),
+    buildItem({ ref: 'W2', width_mm: 1500 }),
+  ]);
+  expect(groups.map((group) => group.rows.map((row) => row.opening.ref))).toEqual([['W2', 'W1']]);
+});
+
+test('lists frames first and beads last, with every role of a shared profile', () => {
+  const cut_pieces = [
+    buildCutPiece({ code: 'B', role: 'bead' }),
+    buildCutPiece({ code: 'S', role: 'mullion' }),
+    buildCutPiece({ code: 'S', role: 'sash' }),
+    buildCutPiece({ code: 'F', role: 'frame' }),
+  ];
+  expect(buildCuttingList([buildItem({ cut_pieces })])).toMatchObject([
+    { code: 'F', roles: ['frame'] },
+    { code: 'S', roles: ['sash', 'mullion'] },
+    { code: 'B', roles: ['bead'] },
+  ]);
+});
+
+test.each([
+  ['colour', buildItem({}, { color: 'anthracite' })],
+  ['finish', buildItem({}, { finish: 'matt' })],
+  ['manufacturer', buildItem({ series_manufacturer: 'SODAL' })],
+  ['series without a manufacturer', buildItem({ series_id: 'other' })],
+])('separates the same code in another %s', (_, item) => {
+  expect(buildCuttingList([buildItem(), item])).toHaveLength(2);
+});
+
+test("joins the same code across one manufacturer's series", () => {
+  const items = ['first', 'second'].map((series_id) =>
+    buildItem({ series_id, series_manufacturer: 'SODAL' }),
+  );
+  expect(buildCuttingList(items)).toMatchObject([{ supplierName: 'SODAL' }]);
+});

@@ -52,6 +52,9 @@ export function formatRoles(t: TFunction, roles: readonly ProfileRole[]): string
 }
 
 /** A profile need not have a name. */
-export function formatPieceName(t: TFunction, { name, role }: CutPiece): string {
+export function formatPieceName(
+  t: TFunction,
+  { name, role }: Pick<CutPiece, 'name' | 'role'>,
+): string {
   return name || t(`common.profileRole.${role}`);
 }

@@ -2,21 +2,6 @@
 
 import json
 
-from fastapi import FastAPI
+from mitreline.api import create_app
 
-from mitreline.sync.schemas import PullResponse, PushRequest, PushResponse
-
-app = FastAPI()
-
-
-@app.post("/sync/push")
-def push(body: PushRequest) -> PushResponse:
-    raise NotImplementedError
-
-
-@app.get("/sync/pull")
-def pull() -> PullResponse:
-    raise NotImplementedError
-
-
-print(json.dumps(app.openapi(), indent=2))
+print(json.dumps(create_app().openapi(), indent=2))

@@ -1,7 +1,7 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, StringConstraints
+from pydantic import Field, StringConstraints
 
 from mitreline.catalog.schemas import Angle, AssemblySide, HingeType, OpeningType, ProfileRole
 from mitreline.schemas import (
@@ -14,6 +14,7 @@ from mitreline.schemas import (
     Schema,
     ShortText,
     StockLength,
+    Timestamp,
     Version,
 )
 from mitreline.team.schemas import Side
@@ -104,7 +105,7 @@ class OpeningData(Schema):
     project_id: UUID
     variant_id: UUID
     series_id: UUID
-    created_at: AwareDatetime
+    created_at: Timestamp
     type: OpeningType
     ref: Code
     room: ShortText = ""
@@ -139,7 +140,7 @@ class OpeningData(Schema):
 class SurveySignatureData(Schema):
     project_id: UUID
     signer_name: Name
-    signed_at: AwareDatetime
+    signed_at: Timestamp
     svg_path: Annotated[
         str, StringConstraints(min_length=1, max_length=100_000, pattern=r"^[MLQ0-9 .,-]*$")
     ]

@@ -1,9 +1,9 @@
 """The records that push and pull exchange. A record is the unit of last write wins."""
 
-from typing import Annotated, Literal
+from typing import Annotated, Literal, NamedTuple
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field, TypeAdapter
 
 from mitreline.catalog.schemas import SeriesData
 from mitreline.media.schemas import MediaData
@@ -14,16 +14,16 @@ from mitreline.projects.schemas import (
     SurveySignatureData,
     VariantData,
 )
-from mitreline.schemas import Schema
+from mitreline.schemas import Schema, Timestamp
 from mitreline.team.schemas import CompanyData, MemberData
 from mitreline.workshop.schemas import BarPlanData, OffcutData, OpeningStageData, PieceCheckData
 
 
 class BaseRecord(Schema):
     id: UUID
-    updated_at: AwareDatetime
+    updated_at: Timestamp
     updated_by: UUID | None = Field(default=None, description="Taken from the token in a push.")
-    deleted_at: AwareDatetime | None = None
+    deleted_at: Timestamp | None = None
 
 
 class CompanyRecord(BaseRecord):
@@ -107,3 +107,14 @@ SyncRecord = Annotated[
     | OffcutRecord,
     Field(discriminator="type"),
 ]
+
+RECORD_ADAPTER: TypeAdapter[SyncRecord] = TypeAdapter(SyncRecord)
+
+
+class RecordKey(NamedTuple):
+    type: str
+    id: UUID
+
+
+def get_key(record: SyncRecord) -> RecordKey:
+    return RecordKey(record.type, record.id)

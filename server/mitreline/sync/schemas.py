@@ -1,10 +1,12 @@
 from typing import Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, SkipValidation
+from pydantic import Field, SkipValidation
 
-from mitreline.schemas import Schema
+from mitreline.schemas import Schema, Timestamp
 from mitreline.sync.records import SyncRecord
+
+PushStatus = Literal["applied", "superseded", "rejected"]
 
 
 class PushRequest(Schema):
@@ -22,7 +24,7 @@ class PushResult(Schema):
 
     type: str | None
     id: str | None
-    status: Literal["applied", "superseded", "rejected"]
+    status: PushStatus
     record: SyncRecord | None = Field(description="The stored version, if there is one.")
     error: RecordError | None
 
@@ -33,7 +35,10 @@ class PushResponse(Schema):
 
 class PullResponse(Schema):
     records: list[SyncRecord]
-    cursor: AwareDatetime
+    cursor: Timestamp
     has_more: bool
-    server_time: AwareDatetime
+    remaining_count: int | None = Field(
+        description="The records after this page. Null unless since was omitted."
+    )
+    server_time: Timestamp
     database_epoch: UUID

@@ -1,10 +1,12 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
 from mitreline.catalog.schemas import Angle
-from mitreline.schemas import Code, Name, PieceLength, Schema, ShortText, StockLength
+from mitreline.schemas import Code, Name, PieceLength, Schema, ShortText, StockLength, Timestamp
+
+MAX_PIECES_PER_PLAN = 20000
 
 UnitIndex = Annotated[int, Field(ge=0, lt=3_000_000)]
 
@@ -65,18 +67,18 @@ class BarPlanData(Schema):
     """The bars of one plan group."""
 
     project_id: UUID
-    created_at: AwareDatetime
+    created_at: Timestamp
     group: PlanGroup
     stock_length_mm: StockLength
     kerf_mm: int = Field(ge=0, le=10)
     end_trim_mm: int = Field(default=0, ge=0, le=200)
-    parts: list[PlannedPart] = Field(max_length=20000)
-    bars: list[Bar] = Field(max_length=20000)
-    oversize_piece_ids: list[UUID] = Field(default=[], max_length=20000)
+    parts: list[PlannedPart] = Field(max_length=MAX_PIECES_PER_PLAN)
+    bars: list[Bar] = Field(max_length=MAX_PIECES_PER_PLAN)
+    oversize_piece_ids: list[UUID] = Field(default=[], max_length=MAX_PIECES_PER_PLAN)
     waste_pct: float = Field(ge=0, le=100)
     is_optimal: bool
     ffd_bar_count: int = Field(
-        ge=0, le=20000, description="New bars that first-fit decreasing needs."
+        ge=0, le=MAX_PIECES_PER_PLAN, description="New bars that first-fit decreasing needs."
     )
 
 

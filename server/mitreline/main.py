@@ -1,0 +1,18 @@
+"""The API's entry point: `python -m uvicorn mitreline.main:app`."""
+
+from fastapi.middleware.cors import CORSMiddleware
+
+from mitreline.api import create_app
+from mitreline.config import get_settings
+from mitreline.database import require_database
+
+require_database()
+
+app = create_app()
+app.add_middleware(
+    CORSMiddleware,
+    allow_origins=get_settings().cors_origins,
+    allow_methods=["GET", "POST", "PATCH", "DELETE"],
+    allow_headers=["Authorization", "If-None-Match"],
+    expose_headers=["ETag", "Retry-After"],
+)

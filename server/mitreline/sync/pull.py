@@ -1,0 +1,80 @@
+"""Reads the records that changed after a cursor, one page at a time."""
+
+from collections.abc import Sequence
+from datetime import UTC, datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.orm import Session
+
+from mitreline.errors import ApiError
+from mitreline.schemas import MIN_TIMESTAMP
+from mitreline.sync.models import DatabaseEpoch
+from mitreline.sync.reader import VERSIONS, VersionRow, build_records
+from mitreline.sync.schemas import PullResponse
+from mitreline.sync.tables import TYPES_PARENTS_FIRST
+from mitreline.team.models import Company
+
+# A page ends with the transaction that reaches either size, so it never splits one timestamp.
+_PAGE_RECORD_COUNT = 500
+_PAGE_BYTES = 1024 * 1024
+
+
+def read_page(session: Session, company_id: UUID, since: datetime | None) -> PullResponse:
+    """Return the page after since. The session must read a single snapshot."""
+    sync_timestamp, database_epoch = _read_sync_state(session, company_id)
+    start = since or MIN_TIMESTAMP
+    page_end = _find_page_end(session, company_id, start)
+    cursor = page_end or sync_timestamp
+    versions = _read_versions(session, company_id, start, cursor)
+    return PullResponse(
+        records=build_records(session, company_id, versions),
+        cursor=cursor,
+        has_more=cursor < sync_timestamp,
+        remaining_count=None if since else _count_changes(session, company_id, cursor),
+        server_time=datetime.now(UTC),
+        database_epoch=database_epoch,
+    )
+
+
+def _read_sync_state(session: Session, company_id: UUID) -> tuple[datetime, UUID]:
+    query = select(Company.sync_timestamp, select(DatabaseEpoch.id).scalar_subquery())
+    row = session.execute(query.where(Company.id == company_id)).first()
+    if row is None:
+        raise ApiError(401, "unauthorized", "The company was deleted.")
+    return row[0], row[1]
+
+
+def _find_page_end(session: Session, company_id: UUID, start: datetime) -> datetime | None:
+    """Return the timestamp at which the page is full, or None if all changes fit."""
+    rows = session.execute(
+        select(VERSIONS.c.server_updated_at, VERSIONS.c.size_bytes)
+        .where(_match_changes(company_id, start))
+        .order_by(VERSIONS.c.server_updated_at)
+        .limit(_PAGE_RECORD_COUNT)
+    )
+    total_bytes = 0
+    for record_count, row in enumerate(rows, start=1):
+        total_bytes += row.size_bytes
+        if record_count == _PAGE_RECORD_COUNT or total_bytes >= _PAGE_BYTES:
+            page_end: datetime = row.server_updated_at
+            return page_end
+    return None
+
+
+def _read_versions(
+    session: Session, company_id: UUID, start: datetime, end: datetime
+) -> Sequence[VersionRow]:
+    query = select(VERSIONS).where(
+        _match_changes(company_id, start), VERSIONS.c.server_updated_at <= end
+    )
+    return sorted(session.execute(query), key=lambda row: TYPES_PARENTS_FIRST.index(row.type))
+
+
+def _count_changes(session: Session, company_id: UUID, start: datetime) -> int:
+    query = select(func.count()).select_from(VERSIONS).where(_match_changes(company_id, start))
+    return session.execute(query).scalar_one()
+
+
+def _match_changes(company_id: UUID, start: datetime) -> ColumnElement[bool]:
+    return (VERSIONS.c.company_id == company_id) & (VERSIONS.c.server_updated_at > start)

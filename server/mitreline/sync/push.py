@@ -1,0 +1,122 @@
+"""Applies a batch of records by last write wins."""
+
+from typing import NamedTuple
+
+from mitreline.auth.dependencies import Caller
+from mitreline.sync.parsing import InvalidRecord
+from mitreline.sync.permissions import can_write
+from mitreline.sync.reader import read_records
+from mitreline.sync.records import MediaRecord, RecordKey, SyncRecord, get_key
+from mitreline.sync.references import find_valid_targets, list_official_keys, list_references
+from mitreline.sync.schemas import PushResult, PushStatus, RecordError
+from mitreline.sync.tables import TYPES_PARENTS_FIRST
+from mitreline.sync.writer import RecordWriter
+
+
+class PushOutcome(NamedTuple):
+    results: list[PushResult]
+    has_changes: bool
+
+
+class _Decision(NamedTuple):
+    status: PushStatus
+    error: RecordError | None = None
+
+
+def apply_push(
+    writer: RecordWriter, caller: Caller, items: list[SyncRecord | InvalidRecord]
+) -> PushOutcome:
+    """Write the winning records, and return one result per item, in the order of items."""
+    keys = [item.key if isinstance(item, InvalidRecord) else get_key(item) for item in items]
+    batch = _Batch(writer, caller, items, {key for key in keys if key})
+
+    indexes = sorted(range(len(items)), key=lambda index: _get_type_order(items[index]))
+    decisions = {index: batch.resolve_item(items[index]) for index in indexes}
+    writer.write_records(batch.changed_records.values())
+
+    results = [
+        PushResult(
+            type=key.type if key else None,
+            id=str(key.id) if key else None,
+            status=decisions[index].status,
+            record=batch.current_records.get(key) if key else None,
+            error=decisions[index].error,
+        )
+        for index, key in enumerate(keys)
+    ]
+    return PushOutcome(results, has_changes=bool(batch.changed_records))
+
+
+class _Batch:
+    """The stored state that a push can affect, updated in memory as its records are resolved."""
+
+    def __init__(
+        self,
+        writer: RecordWriter,
+        caller: Caller,
+        items: list[SyncRecord | InvalidRecord],
+        keys: set[RecordKey],
+    ) -> None:
+        records = [item for item in items if not isinstance(item, InvalidRecord)]
+        self.caller = caller
+        self.current_records = read_records(writer.session, caller.company_id, keys)
+        self.changed_records: dict[RecordKey, SyncRecord] = {}
+        self.official_keys = list_official_keys(writer.session)
+        self.valid_targets = find_valid_targets(writer.session, caller.company_id, records)
+        self.valid_targets |= self.official_keys
+
+    def resolve_item(self, item: SyncRecord | InvalidRecord) -> _Decision:
+        if isinstance(item, InvalidRecord):
+            return _Decision("rejected", RecordError(code="invalid_record", message=item.message))
+
+        key = get_key(item)
+        stored = self.current_records.get(key)
+        self._set_server_fields(item, stored)
+        if stored and _is_same_version(item, stored):
+            return _Decision("applied")
+        if message := self._find_permission_problem(item):
+            return _Decision("rejected", RecordError(code="forbidden", message=message))
+        if stored and item.updated_at <= stored.updated_at:
+            return _Decision("superseded")
+        if message := self._find_reference_problem(item):
+            return _Decision("rejected", RecordError(code="invalid_reference", message=message))
+
+        self.current_records[key] = self.changed_records[key] = item
+        self.valid_targets.add(key)
+        return _Decision("applied")
+
+    def _set_server_fields(self, record: SyncRecord, stored: SyncRecord | None) -> None:
+        record.updated_by = self.caller.user_id
+        if record.type == "media":
+            record.data.object_key = (
+                stored.data.object_key if isinstance(stored, MediaRecord) else None
+            )
+
+    def _find_permission_problem(self, record: SyncRecord) -> str | None:
+        if not can_write(self.caller.role, record.type):
+            return f"The role {self.caller.role} cannot write a record of type {record.type}."
+        if record.type == "company" and record.id != self.caller.company_id:
+            return "The id of a company record must be the caller's company_id."
+        if record.type == "series" and (
+            record.data.source == "official" or get_key(record) in self.official_keys
+        ):
+            return "An official series is read-only."
+        return None
+
+    def _find_reference_problem(self, record: SyncRecord) -> str | None:
+        for key in list_references(record):
+            if key not in self.valid_targets:
+                return f"The company has no {key.type} with id {key.id}."
+        return None
+
+
+def _is_same_version(record: SyncRecord, stored: SyncRecord) -> bool:
+    return (
+        record.updated_at == stored.updated_at
+        and record.deleted_at == stored.deleted_at
+        and record.data == stored.data
+    )
+
+
+def _get_type_order(item: SyncRecord | InvalidRecord) -> int:
+    return 0 if isinstance(item, InvalidRecord) else TYPES_PARENTS_FIRST.index(item.type)

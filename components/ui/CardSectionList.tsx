@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { type ScrollViewProps, SectionList, StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/constants/theme';
 
+import { FormScrollView } from './FormScrollView';
 import { layoutStyles } from './layoutStyles';
 
 type Group<Row> = { key: string; rows: readonly Row[] };
@@ -13,7 +14,16 @@ type Props<Row, ListGroup extends Group<Row>> = {
   renderGroupHeader: (group: ListGroup) => ReactElement;
   renderRow: (row: Row) => ReactElement;
   header: ReactNode;
-  emptyState: ReactElement;
+  footer?: ReactElement;
+  emptyState?: ReactElement;
+  /** Keeps a focused input in `header` clear of the keyboard. */
+  isForm?: boolean;
+};
+
+const FORM_PROPS = {
+  renderScrollComponent: (scrollProps: ScrollViewProps) => <FormScrollView {...scrollProps} />,
+  // On Android, clipping detaches an off-screen input and so takes its focus.
+  removeClippedSubviews: false,
 };
 
 /** Shows each group as one card while virtualizing its rows, since a group can have thousands. */
@@ -23,7 +33,9 @@ export function CardSectionList<Row, ListGroup extends Group<Row>>({
   renderGroupHeader,
   renderRow,
   header,
+  footer,
   emptyState,
+  isForm,
 }: Props<Row, ListGroup>) {
   return (
     <SectionList
@@ -39,9 +51,11 @@ export function CardSectionList<Row, ListGroup extends Group<Row>>({
       )}
       renderSectionFooter={() => <View style={[styles.slice, styles.bottom]} />}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListFooterComponent={footer}
       ListEmptyComponent={emptyState}
       stickySectionHeadersEnabled={false}
       initialNumToRender={24}
+      {...(isForm && FORM_PROPS)}
       contentContainerStyle={[layoutStyles.wideContent, styles.content]}
     />
   );

@@ -47,6 +47,13 @@ function buildResultError(
   return buildCalculationError(isFormulaInvalid ? 'invalid_formula' : code, { ...details, value });
 }
 
+export function getCutAngles(profile: Profile): Pick<CutPiece, 'angle_deg' | 'end_angle_deg'> {
+  return {
+    angle_deg: profile.angle_deg,
+    end_angle_deg: profile.end_angle_deg ?? profile.angle_deg,
+  };
+}
+
 function buildPiece(profile: Profile, length_mm: number, qty: number): CalculatedPiece {
   return {
     profile_id: profile.id,
@@ -56,8 +63,7 @@ function buildPiece(profile: Profile, length_mm: number, qty: number): Calculate
     side: profile.side,
     length_mm,
     qty,
-    angle_deg: profile.angle_deg,
-    end_angle_deg: profile.end_angle_deg ?? profile.angle_deg,
+    ...getCutAngles(profile),
     stock_length_mm: profile.stock_length_mm,
   };
 }

@@ -24,6 +24,12 @@ export function toConstantRows(constants: Series['constants']): ConstantRow[] {
     .sort((first, second) => first.name.localeCompare(second.name));
 }
 
+export function formatConstants(constants: Series['constants']): string {
+  return toConstantRows(constants)
+    .map(({ name, value }) => `${name} = ${value}`)
+    .join(', ');
+}
+
 export function listConstantNames(rows: readonly ConstantRow[]): string[] {
   return [...new Set(rows.map((row) => row.name.trim()).filter(isValidConstantName))];
 }

@@ -11,15 +11,15 @@ export type RuleEntry =
   | { type: 'profile'; rule: Profile; index: number }
   | { type: 'pane'; rule: PaneRule; index: number };
 
-/** Groups profiles and pane rules by where they repeat, as a catalogue's cutting tables do. */
+/** Groups profiles and pane rules by where they repeat, as a catalogue's cutting tables do. `key` is the title. */
 export function groupRules(
   t: TFunction,
   series: Pick<SeriesRules, 'profiles' | 'pane_rules'>,
-): { title: string; data: RuleEntry[] }[] {
+): { key: string; rows: RuleEntry[] }[] {
   const entries: RuleEntry[] = [
     ...series.profiles.map((rule, index) => ({ type: 'profile', rule, index }) as const),
     ...series.pane_rules.map((rule, index) => ({ type: 'pane', rule, index }) as const),
   ];
   const groups = groupBy(entries, ({ rule }) => formatScope(t, rule));
-  return Array.from(groups, ([title, data]) => ({ title, data }));
+  return Array.from(groups, ([key, rows]) => ({ key, rows }));
 }

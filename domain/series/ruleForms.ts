@@ -2,9 +2,14 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import { FIELD_LIMITS } from '@/constants/fieldLimits';
-import { buildScopedRule, isKindScope, type ScopedRule } from '@/domain/cut-list/scopes';
+import {
+  buildScopedRule,
+  isKindScope,
+  type ScopedRule,
+  SECTION_KINDS,
+} from '@/domain/cut-list/scopes';
 import { buildIntegerSchema, buildTextSchema } from '@/domain/input/fieldSchemas';
-import type { AssemblySide, PaneRule, Profile, ProfileRole } from '@/types/records';
+import type { AssemblySide, PaneRule, Profile, ProfileRole, Scope } from '@/types/records';
 
 import { type FormulaValidator, validateLength, validateQuantity } from './validateFormula';
 
@@ -22,6 +27,15 @@ export const PROFILE_ROLES: ProfileRole[] = [
   'other',
 ];
 export const ASSEMBLY_SIDES: AssemblySide[] = ['both', 'internal', 'external'];
+
+export const PANE_SCOPES: Scope[] = [...SECTION_KINDS, 'section', 'opening'];
+export const PROFILE_SCOPES: Scope[] = [
+  'opening',
+  ...SECTION_KINDS,
+  'section',
+  'section_boundary',
+  'top_light',
+];
 
 const DEFAULT_STOCK_LENGTH_MM = 6000;
 

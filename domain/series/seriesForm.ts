@@ -38,10 +38,13 @@ export const BLANK_SERIES: SeriesContent = {
 };
 
 /** The copy cites its origin in place of the catalogue, since its figures may change. */
-export function copySeries(t: TFunction, series: Series, createId: () => string): SeriesContent {
-  const { id, source, version, ...content } = series;
+export function copySeries(
+  t: TFunction,
+  series: SeriesContent,
+  createId: () => string,
+): SeriesContent {
   return {
-    ...content,
+    ...series,
     name: t('catalog.copyName', { name: series.name }),
     material: formatMaterial(t, series.material),
     source_citation: t('catalog.copySource', { name: series.name }),
@@ -96,4 +99,11 @@ export function buildSeriesSchema(t: TFunction) {
       manufacturer: series.manufacturer || null,
       constants: parseConstants(series.constants),
     }));
+}
+
+/** Gives one message that says why the form cannot be saved, or undefined if it can. */
+export function validateSeries(t: TFunction, values: SeriesFormValues): string | undefined {
+  const issues = buildSeriesSchema(t).safeParse(values).error?.issues ?? [];
+  const hasInvalidField = issues.some((issue) => issue.path[0] !== 'profiles');
+  return hasInvalidField ? t('catalog.editor.invalidFields') : issues[0]?.message;
 }

@@ -8,6 +8,7 @@ import { canBuildCell, type CellType } from '@/domain/opening/seriesCapabilities
 import { buildTestOpening, getSampleCell, getSampleSize, type SampleSeries } from './sampleOpening';
 
 export type TestInput = z.input<ReturnType<typeof buildTestInputSchema>>;
+export type TestOutput = z.output<ReturnType<typeof buildTestInputSchema>>;
 
 /** A null `cell` follows the series as it is edited. */
 export const BLANK_TEST_SECTION = { cell: null, width_mm: '', top_light_height_mm: '' };

@@ -8,6 +8,8 @@ import { formatFormulaError, type FormulaError } from '@/domain/formula/formulaE
 import { buildVariables, CELL_VARIABLES, OPENING_VARIABLES } from '@/domain/formula/names';
 import type { PaneRule, Profile, Scope } from '@/types/records';
 
+import { isValidConstantName } from './constantRows';
+
 export type FormulaContext = { scope: Scope; constantNames: readonly string[] };
 
 /** Gives the message for the user, or undefined if the formula is valid. */
@@ -26,7 +28,7 @@ const SECTION_WIDTH_VARIABLES = Array.from(
  * Finds an error that no opening could avoid. The formula is tried with two unrelated sets of
  * values, so that `W / 0` is an error and `W / (N - 1)` is not.
  */
-export function findFormulaError(formula: string, context: FormulaContext): FormulaError | null {
+function findFormulaError(formula: string, context: FormulaContext): FormulaError | null {
   const names = [
     ...OPENING_VARIABLES,
     ...(hasCellVariables(context.scope) ? CELL_VARIABLES : []),
@@ -38,6 +40,12 @@ export function findFormulaError(formula: string, context: FormulaContext): Form
     return evaluateFormula(formula, variables).error;
   }
   return findErrorWith((index) => 9001.7 / (index + 1)) && findErrorWith((index) => index + 1.3);
+}
+
+/** Gives the unknown name in `formula`, if a constant could have that name. */
+export function findUndefinedConstant(formula: string, context: FormulaContext): string | null {
+  const error = findFormulaError(formula, context);
+  return error?.code === 'unknown_name' && isValidConstantName(error.token) ? error.token : null;
 }
 
 export const validateLength: FormulaValidator = (t, formula, context) => {

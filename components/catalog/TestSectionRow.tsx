@@ -1,0 +1,85 @@
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Divider } from '@/components/ui/Divider';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { IconButton } from '@/components/ui/IconButton';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { Row } from '@/components/ui/Row';
+import { SelectField } from '@/components/ui/SelectField';
+import { colors, spacing } from '@/constants/theme';
+import { hasTransomProfile, listCellTypes } from '@/domain/opening/seriesCapabilities';
+import { formatCellType } from '@/domain/series/describeSeries';
+import type { SampleSeries } from '@/domain/series/sampleOpening';
+import { resolveTestCell, type TestInput, type TestOutput } from '@/domain/series/testInput';
+
+type Props = {
+  control: Control<TestInput, unknown, TestOutput>;
+  series: SampleSeries;
+  index: number;
+  /** Absent for the only section, which is as wide as the frame. */
+  onRemove?: () => void;
+};
+
+export function TestSectionRow({ control, series, index, onRemove }: Props) {
+  const { t } = useTranslation();
+  const number = index + 1;
+  const { field } = useController({ control, name: `sections.${index}.cell` });
+  const cellsByLabel = new Map(
+    listCellTypes(series).map((cell) => [formatCellType(t, cell), cell]),
+  );
+  const hasTopLight = hasTransomProfile(series);
+  const numberProps = {
+    control,
+    unit: t('common.mm'),
+    keyboardType: 'number-pad',
+    style: layoutStyles.fill,
+  } as const;
+  return (
+    <>
+      <Divider />
+      <Row style={styles.kindRow}>
+        <SelectField
+          label={t('catalog.calculator.section', { number })}
+          options={[...cellsByLabel.keys()].map((label) => ({ value: label, label }))}
+          value={formatCellType(t, resolveTestCell(series, field.value))}
+          onChange={(label) => field.onChange(cellsByLabel.get(label))}
+          style={layoutStyles.fill}
+        />
+        {onRemove && (
+          <IconButton
+            icon="trash-outline"
+            color={colors.secondaryText}
+            label={t('catalog.calculator.removeSection', { number })}
+            onPress={onRemove}
+          />
+        )}
+      </Row>
+      {(onRemove ?? hasTopLight) && (
+        <Row isTopAligned gap={spacing.md}>
+          {onRemove && (
+            <FormTextField
+              {...numberProps}
+              name={`sections.${index}.width_mm`}
+              label={t('catalog.calculator.sectionWidth', { number })}
+              placeholder={t('catalog.calculator.equalWidth')}
+            />
+          )}
+          {hasTopLight && (
+            <FormTextField
+              {...numberProps}
+              name={`sections.${index}.top_light_height_mm`}
+              label={t('catalog.calculator.topLight', { number })}
+              placeholder={t('catalog.calculator.noTopLight')}
+            />
+          )}
+        </Row>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  kindRow: { alignItems: 'flex-end' },
+});

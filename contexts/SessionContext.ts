@@ -1,12 +1,6 @@
 import { createContext, useContext } from 'react';
 
-import type { RecordStore } from '@/services/database/recordStore';
-import type { Role } from '@/types/records';
-
-export type Session = {
-  member: { user_id: string; company_id: string; role: Role; display_name: string };
-  store: RecordStore;
-};
+import type { Session } from '@/services/session/openSession';
 
 export const SessionContext = createContext<Session | null>(null);
 

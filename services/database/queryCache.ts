@@ -11,7 +11,8 @@ function hasReadAnyTopic(query: Query, changedTopics: ReadonlySet<Topic>): boole
   return [...readTopics].some((topic) => changedTopics.has(topic));
 }
 
-async function refreshQueries(client: QueryClient, topics: ReadonlySet<Topic>): Promise<void> {
+/** Refetches the queries that have read any of `topics`. */
+export async function refreshQueries(client: QueryClient, topics: ReadonlySet<Topic>): Promise<void> {
   const predicate = (query: Query): boolean => hasReadAnyTopic(query, topics);
   // Removed rather than marked stale, so that no form is initialized from outdated data.
   client.removeQueries({ predicate: (query) => !query.getObserversCount() && predicate(query) });
@@ -20,17 +21,14 @@ async function refreshQueries(client: QueryClient, topics: ReadonlySet<Topic>): 
   await client.invalidateQueries({ predicate });
 }
 
-/** Creates a query client that refetches the queries whose topics change in `store`. */
-export function createQueryClient(store: RecordStore): QueryClient {
-  const client = new QueryClient({
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
     defaultOptions: {
       // SQLite is available offline, and its errors are not transient.
       queries: { networkMode: 'always', retry: false },
       mutations: { networkMode: 'always' },
     },
   });
-  store.database.subscribe((topics) => void refreshQueries(client, topics));
-  return client;
 }
 
 /** Creates a reader that registers every topic it reads with the query being fetched. */

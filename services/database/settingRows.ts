@@ -9,16 +9,19 @@ export type Settings = {
   /** Server time minus device time. */
   clock_offset_ms: number;
   database_epoch: string | null;
-  is_first_pull_complete: boolean;
+  /** Null once the first pull is complete. */
+  first_pull_progress: { received_count: number; total_count: number } | null;
+  last_pulled_at: string | null;
   pull_cursor: string | null;
 };
 
-const DEFAULT_SETTINGS: Settings = {
+export const DEFAULT_SETTINGS: Settings = {
   default_kerf_mm: 4,
   catalog_etag: null,
   clock_offset_ms: 0,
   database_epoch: null,
-  is_first_pull_complete: false,
+  first_pull_progress: { received_count: 0, total_count: 0 },
+  last_pulled_at: null,
   pull_cursor: null,
 };
 

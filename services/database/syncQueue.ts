@@ -40,7 +40,7 @@ export async function enqueueRecords(
   editedRecords: readonly SyncRecord[],
 ): Promise<void> {
   await writeInChunks(editedRecords.map(buildQueueRow), (chunk) => {
-    changedTopics.add('sync_queue');
+    changedTopics.add('sync_queue').add('pending_records');
     return db
       .insert(syncQueue)
       .values(chunk)

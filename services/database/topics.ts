@@ -5,6 +5,8 @@ type TopicName =
   | 'drafts'
   | 'media_files'
   | 'opening_summaries'
+  // Published when a record becomes pending, unlike sync_queue, which any change publishes.
+  | 'pending_records'
   | 'project_summaries'
   | 'settings'
   | 'sync_notices'

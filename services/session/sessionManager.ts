@@ -1,0 +1,112 @@
+import type { AxiosInstance } from 'axios';
+
+import type { Credentials } from '@/services/api/apiClient';
+import { deleteAccount as requestAccountDeletion, logOut } from '@/services/api/authApi';
+import { createHttpClient } from '@/services/api/httpClient';
+import type { DeviceServices } from '@/services/device/deviceServices';
+import { createObservable, type Observable } from '@/utils/createObservable';
+
+import { openSession, type Session, type SessionHandle, type SignedInMember } from './openSession';
+import { loadCredentials, removeCredentials, saveCredentials } from './storedCredentials';
+import { createUserStorage } from './userStorage';
+
+type SignedOutState = {
+  status: 'signed_out';
+  /** Null on a first start and after an ordinary sign-out. */
+  reason: 'expired' | 'account_deleted' | null;
+  /** After `expired`, the address of the member whose work waits on this device. */
+  email: string | null;
+};
+
+export type AuthState =
+  | { status: 'loading' }
+  | SignedOutState
+  | { status: 'signed_in'; session: Session };
+
+export type SessionManager = {
+  state: Observable<AuthState>;
+  /** For the endpoints that take no token: login, signup and password reset. */
+  anonymousHttp: AxiosInstance;
+  /** Opens the stored session, if there is one, without contacting the server. */
+  restoreSession: () => Promise<void>;
+  signIn: (credentials: Credentials) => Promise<void>;
+  /** Keeps the member's database, with any unsynced work, for their next sign-in. */
+  signOut: () => Promise<void>;
+  /** Rejects with confirmation_required for the last admin, unless the argument is true. */
+  deleteAccount: (isCompanyDeletionConfirmed: boolean) => Promise<void>;
+  /** Stops syncing and leaves the stored session as it is. */
+  closeSession: () => Promise<unknown>;
+};
+
+const SIGNED_OUT: SignedOutState = { status: 'signed_out', reason: null, email: null };
+
+export function createSessionManager(
+  deviceServices: DeviceServices,
+  apiUrl: string,
+): SessionManager {
+  const { tokenStore } = deviceServices;
+  const state = createObservable<AuthState>({ status: 'loading' });
+  const anonymousHttp = createHttpClient(apiUrl);
+  const userStorage = createUserStorage(deviceServices);
+  let handle: SessionHandle | undefined;
+
+  async function closeSession(): Promise<Credentials | undefined> {
+    const closingHandle = handle;
+    handle = undefined;
+    return closingHandle?.close();
+  }
+
+  async function endSession(nextState: SignedOutState): Promise<Credentials | undefined> {
+    const credentials = await closeSession();
+    if (!credentials) return undefined;
+    await removeCredentials(tokenStore);
+    state.set(nextState);
+    return credentials;
+  }
+
+  function publishMember(member: SignedInMember): void {
+    if (handle) state.set({ status: 'signed_in', session: { ...handle.session, member } });
+  }
+
+  async function startSession(credentials: Credentials): Promise<void> {
+    const { member } = credentials;
+    const database = await userStorage.open(member.user_id);
+    await closeSession();
+    handle = openSession({
+      deviceServices,
+      apiUrl,
+      database,
+      credentials,
+      onMemberChange: publishMember,
+      onExpired: () => void endSession({ ...SIGNED_OUT, reason: 'expired', email: member.email }),
+    });
+    publishMember(member);
+  }
+
+  return {
+    state,
+    anonymousHttp,
+    closeSession,
+    async restoreSession() {
+      const credentials = await loadCredentials(tokenStore);
+      if (credentials) await startSession(credentials);
+      else state.set(SIGNED_OUT);
+    },
+    async signIn(credentials) {
+      await saveCredentials(tokenStore, credentials);
+      await startSession(credentials);
+    },
+    async signOut() {
+      const credentials = await endSession(SIGNED_OUT);
+      // Signing out works offline: the device has already forgotten the token.
+      if (credentials) logOut(anonymousHttp, credentials.refresh_token).catch(() => {});
+    },
+    async deleteAccount(isCompanyDeletionConfirmed) {
+      if (!handle) throw new Error('deleteAccount requires a signed-in member.');
+      const { api, member } = handle.session;
+      await requestAccountDeletion(api.http, isCompanyDeletionConfirmed);
+      await endSession({ ...SIGNED_OUT, reason: 'account_deleted' });
+      await userStorage.erase(member.user_id);
+    },
+  };
+}

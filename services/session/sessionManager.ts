@@ -49,6 +49,7 @@ export function createSessionManager(
   const anonymousHttp = createHttpClient(apiUrl);
   const userStorage = createUserStorage(deviceServices);
   let handle: SessionHandle | undefined;
+  let isDeletingAccount = false;
 
   async function closeSession(): Promise<Credentials | undefined> {
     const closingHandle = handle;
@@ -68,6 +69,11 @@ export function createSessionManager(
     if (handle) state.set({ status: 'signed_in', session: { ...handle.session, member } });
   }
 
+  function handleExpiry({ email }: SignedInMember): void {
+    // A deletion revokes the tokens, which the WebSocket can report before the response arrives.
+    if (!isDeletingAccount) void endSession({ ...SIGNED_OUT, reason: 'expired', email });
+  }
+
   async function startSession(credentials: Credentials): Promise<void> {
     const { member } = credentials;
     const database = await userStorage.open(member.user_id);
@@ -78,7 +84,7 @@ export function createSessionManager(
       database,
       credentials,
       onMemberChange: publishMember,
-      onExpired: () => void endSession({ ...SIGNED_OUT, reason: 'expired', email: member.email }),
+      onExpired: () => handleExpiry(member),
     });
     publishMember(member);
   }
@@ -104,7 +110,12 @@ export function createSessionManager(
     async deleteAccount(isCompanyDeletionConfirmed) {
       if (!handle) throw new Error('deleteAccount requires a signed-in member.');
       const { api, member } = handle.session;
-      await requestAccountDeletion(api.http, isCompanyDeletionConfirmed);
+      isDeletingAccount = true;
+      try {
+        await requestAccountDeletion(api.http, isCompanyDeletionConfirmed);
+      } finally {
+        isDeletingAccount = false;
+      }
       await endSession({ ...SIGNED_OUT, reason: 'account_deleted' });
       await userStorage.erase(member.user_id);
     },

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 
-import { isOneOf, type RecordKey } from '@/services/database/bulkSql';
+import type { RecordKey } from '@/services/database/bulkSql';
 import type { Sql, WriteContext } from '@/services/database/database';
 import { OFFICIAL_CATALOG_ID, toSyncRecord, type RecordRow } from '@/services/database/recordRows';
-import { mediaFiles, records, syncQueue } from '@/services/database/schema';
+import { records, syncQueue } from '@/services/database/schema';
 import { DEFAULT_SETTINGS, writeSetting } from '@/services/database/settingRows';
 import { enqueueRecords } from '@/services/database/syncQueue';
 import { eraseRecordRows } from '@/services/database/writeRecordRows';
@@ -20,16 +20,6 @@ async function selectRowsAfter(db: Sql, key: RecordKey | undefined): Promise<Rec
   return rows as RecordRow[];
 }
 
-/** The backup may lack the files too. An upload of a file that the server has is harmless. */
-async function requeueUploads(context: WriteContext, editedRows: RecordRow[]): Promise<void> {
-  const mediaIds = editedRows.filter((row) => row.type === 'media').map((row) => row.id);
-  await context.db
-    .update(mediaFiles)
-    .set({ upload_state: 'local' })
-    .where(isOneOf(mediaFiles.media_id, mediaIds));
-  context.changedTopics.add('media_files');
-}
-
 /**
  * The server's database was restored from a backup. Requeues what this device edited, drops the
  * other synced rows and rewinds the cursor, so that the next pull fetches everything.
@@ -43,7 +33,6 @@ export async function resetForNewEpoch(context: WriteContext): Promise<void> {
     const editedRows = syncedRows.filter((row) => row.is_local_edit);
     const pulledRows = syncedRows.filter((row) => !row.is_local_edit);
     await enqueueRecords(context, editedRows.map(toSyncRecord));
-    await requeueUploads(context, editedRows);
     await eraseRecordRows(context, pulledRows);
     rows = await selectRowsAfter(context.db, rows.at(-1));
   }

@@ -2,6 +2,7 @@ import axios, { type AxiosAdapter, type AxiosInstance, type AxiosResponse } from
 
 import type { Schemas } from '@/types/records';
 
+import { abortOnSignal } from './abortOnSignal';
 import { ApiError, hasErrorCode } from './apiError';
 import { createHttpClient } from './httpClient';
 
@@ -35,7 +36,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   const abortController = new AbortController();
   const anonymousHttp = createHttpClient(apiUrl);
   const http = createHttpClient(apiUrl);
-  const send = axios.getAdapter(http.defaults.adapter);
+  const send = abortOnSignal(axios.getAdapter(http.defaults.adapter), abortController.signal);
   const getAccessToken = (): string => getCredentials().access_token;
   let pendingRefresh: Promise<void> | null = null;
 
@@ -85,7 +86,6 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     onExpired();
     throw new ApiError('unauthorized', 'The server rejected a refreshed access_token.', 401);
   };
-  http.interceptors.request.use((config) => ({ ...config, signal: abortController.signal }));
 
   return { http, apiUrl, getAccessToken, refreshTokens, close: () => abortController.abort() };
 }

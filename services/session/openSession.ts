@@ -6,6 +6,8 @@ import type { Database } from '@/services/database/database';
 import { createQueryClient, refreshQueries } from '@/services/database/queryCache';
 import { createRecordStore, type RecordStore } from '@/services/database/recordStore';
 import type { DeviceServices } from '@/services/device/deviceServices';
+import { reconcileMediaFiles } from '@/services/media/reconcileMediaFiles';
+import { transferMedia } from '@/services/media/transferMedia';
 import { startSyncEngine, type SyncEngine } from '@/services/sync/syncEngine';
 
 import { saveCredentials } from './storedCredentials';
@@ -73,8 +75,9 @@ export function openSession(options: SessionOptions): SessionHandle {
     api,
     connectivity: deviceServices.connectivity,
     userId,
-    transferMedia: async () => {},
+    transferMedia: () => transferMedia({ store, deviceServices, userId, api }),
   });
+  reconcileMediaFiles({ store, deviceServices, userId }).catch(console.error);
 
   return {
     session: { member: credentials.member, store, api, sync, queryClient },

@@ -1,5 +1,6 @@
 import { openDatabase, type Database } from '@/services/database/database';
 import type { DeviceServices } from '@/services/device/deviceServices';
+import { getMediaDirectory } from '@/services/media/mediaFiles';
 
 export type UserStorage = {
   open: (userId: string) => Promise<Database>;
@@ -29,7 +30,7 @@ export function createUserStorage({ sqlDatabases, fileStore }: DeviceServices): 
       await databases.get(userId)?.close();
       databases.delete(userId);
       await sqlDatabases.delete(getDatabaseName(userId));
-      await fileStore.deleteDirectory(`media/${userId}`);
+      await fileStore.deleteDirectory(getMediaDirectory(userId));
     },
   };
 }

@@ -1,14 +1,49 @@
-import { eq } from 'drizzle-orm';
+import { eq, isNotNull } from 'drizzle-orm';
 
 import { formatRecordKey, type RecordKey } from '@/services/database/bulkSql';
 import type { WriteContext } from '@/services/database/database';
-import { selectRowsByKey, toRecordRow } from '@/services/database/recordRows';
+import { selectRowsByKey, toRecordRow, toSyncRecord } from '@/services/database/recordRows';
+import type { RecordReader } from '@/services/database/recordReader';
 import type { RecordStore } from '@/services/database/recordStore';
 import { syncQueue } from '@/services/database/schema';
 import { eraseRecordRows, writeRecordRows } from '@/services/database/writeRecordRows';
-import type { SyncRecord } from '@/types/records';
+import type { Schemas, SyncRecord } from '@/types/records';
 
 import { deleteQueueEntries, selectQueueEntries, updateQueueEntries } from './queueEntries';
+
+export type FailedRecord = {
+  record: SyncRecord;
+  errorCode: Schemas['RecordError']['code'];
+  /** If false, Discard erases the record. */
+  hasServerVersion: boolean;
+};
+
+export function listFailedKeys(reader: RecordReader): Promise<RecordKey[]> {
+  return reader.query(['sync_queue'], (db) =>
+    db
+      .select({ type: syncQueue.type, id: syncQueue.id })
+      .from(syncQueue)
+      .where(isNotNull(syncQueue.error_code)),
+  );
+}
+
+/** Lists parents first, since their rejection is often the cause of the others. */
+export function listFailedRecords(reader: RecordReader, limit: number): Promise<FailedRecord[]> {
+  return reader.query(['sync_queue'], async (db) => {
+    const entries = await db
+      .select()
+      .from(syncQueue)
+      .where(isNotNull(syncQueue.error_code))
+      .orderBy(syncQueue.push_order)
+      .limit(limit);
+    const rows = await selectRowsByKey(db, entries);
+    return entries.flatMap(({ error_code, server_record, ...key }) => {
+      const row = rows.get(formatRecordKey(key));
+      if (!row || !error_code) return [];
+      return { record: toSyncRecord(row), errorCode: error_code, hasServerVersion: !!server_record };
+    });
+  });
+}
 
 export function retryFailedRecords(store: RecordStore, keys: readonly RecordKey[]): Promise<void> {
   return store.database.write((context) => updateQueueEntries(context, keys, { error_code: null }));

@@ -1,4 +1,4 @@
-import { desc, eq, inArray } from 'drizzle-orm';
+import { desc, eq, lte, type SQL } from 'drizzle-orm';
 
 import type { RecordReader } from '@/services/database/recordReader';
 import { toEntity } from '@/services/database/recordRows';
@@ -26,14 +26,17 @@ export function takeUnannouncedNotices(store: RecordStore): Promise<SyncNotice[]
   );
 }
 
-async function deleteNotices(tx: RecordTransaction, noticeIds: number[]): Promise<void> {
-  await tx.execute(['sync_notices'], (db) =>
-    db.delete(syncNotices).where(inArray(syncNotices.id, noticeIds)),
-  );
+async function deleteNotices(tx: RecordTransaction, condition: SQL): Promise<void> {
+  await tx.execute(['sync_notices'], (db) => db.delete(syncNotices).where(condition));
 }
 
-export function dismissNotices(store: RecordStore, noticeIds: number[]): Promise<void> {
-  return store.transaction((tx) => deleteNotices(tx, noticeIds));
+export function dismissNotice(store: RecordStore, noticeId: number): Promise<void> {
+  return store.transaction((tx) => deleteNotices(tx, eq(syncNotices.id, noticeId)));
+}
+
+/** Keeps any notice that arrived after the newest one that the user saw. */
+export function dismissNoticesUpTo(store: RecordStore, newestNoticeId: number): Promise<void> {
+  return store.transaction((tx) => deleteNotices(tx, lte(syncNotices.id, newestNoticeId)));
 }
 
 /** Takes a new version number, so that openings calculated meanwhile offer Recalculate. */
@@ -50,6 +53,6 @@ export function restoreReplacedVersion(store: RecordStore, notice: SyncNotice): 
     if (record.deleted_at) tx.remove(record.type, record.id);
     else if (record.type === 'series') await restoreSeries(tx, record);
     else tx.save(record.type, { ...record.data, id: record.id });
-    await deleteNotices(tx, [notice.id]);
+    await deleteNotices(tx, eq(syncNotices.id, notice.id));
   });
 }

@@ -1,0 +1,46 @@
+import type { RecordReader } from '@/services/database/recordReader';
+import type { SyncRecord } from '@/types/records';
+
+import { listFailedRecords, type FailedRecord } from './failedRecords';
+import { listNotices, type SyncNotice } from './notices';
+
+/** Of each kind. The rest appear as the listed ones are dealt with. */
+const MAX_ITEM_COUNT = 50;
+
+/** `location` names the project, and for a child of an opening also the opening. */
+export type FailedItem = FailedRecord & { location: string };
+
+/** `authorName` is empty for a member whose account was deleted. */
+export type NoticeItem = SyncNotice & { location: string; authorName: string };
+
+async function getLocation(reader: RecordReader, { data }: SyncRecord): Promise<string> {
+  if ('project_id' in data) {
+    return (await reader.getRecord('project', data.project_id))?.data.name ?? '';
+  }
+  const opening = 'opening_id' in data && (await reader.getRecord('opening', data.opening_id));
+  if (!opening) return '';
+  return [await getLocation(reader, opening), opening.data.ref].filter(Boolean).join(' · ');
+}
+
+export async function getNoticeItem(reader: RecordReader, notice: SyncNotice): Promise<NoticeItem> {
+  const authorId = notice.current_record.updated_by;
+  const author = authorId === null ? null : await reader.getRecord('member', authorId);
+  const location = await getLocation(reader, notice.current_record);
+  return { ...notice, location, authorName: author?.data.display_name ?? '' };
+}
+
+/** Lists the rejected records and the notices, with the names needed to show them. */
+export async function listReviewItems(
+  reader: RecordReader,
+): Promise<{ failed: FailedItem[]; notices: NoticeItem[] }> {
+  const failedRecords = await listFailedRecords(reader, MAX_ITEM_COUNT);
+  const notices = await listNotices(reader, MAX_ITEM_COUNT);
+  const getFailedItem = async (failed: FailedRecord): Promise<FailedItem> => ({
+    ...failed,
+    location: await getLocation(reader, failed.record),
+  });
+  return {
+    failed: await Promise.all(failedRecords.map(getFailedItem)),
+    notices: await Promise.all(notices.map((notice) => getNoticeItem(reader, notice))),
+  };
+}

@@ -24,7 +24,11 @@ export function FirstSyncProgress() {
         title={t(`sync.firstSync.${state}.title`)}
         detail={t(`sync.firstSync.${state}.message`)}
       />
-      <ProgressBar label={t('sync.firstSync.progress')} value={received_count} total={total_count} />
+      <ProgressBar
+        label={t('sync.firstSync.progress')}
+        value={received_count}
+        total={total_count}
+      />
       {total_count > 0 && (
         <AppText variant="caption" color={colors.secondaryText}>
           {t('sync.firstSync.percent', {

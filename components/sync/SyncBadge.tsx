@@ -26,7 +26,11 @@ export function SyncBadge() {
 
   return (
     <>
-      <Touchable aria-label={spokenLabel} onPress={() => setIsSheetOpen(true)} style={styles.target}>
+      <Touchable
+        aria-label={spokenLabel}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.target}
+      >
         {noticeCount > 0 && <Badge label={String(noticeCount)} tone="info" icon="notifications" />}
         <Badge label={label} {...SYNC_APPEARANCE[getSyncState(status)]} />
       </Touchable>

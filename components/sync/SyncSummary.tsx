@@ -25,7 +25,8 @@ export function SyncSummary({ status }: Props) {
     getSetting(reader, 'last_pulled_at'),
   );
   const state = getSyncState(status);
-  const textKey = state === 'offline' && status.connection === 'unreachable' ? 'unreachable' : state;
+  const textKey =
+    state === 'offline' && status.connection === 'unreachable' ? 'unreachable' : state;
   const detail = lastPulledAt
     ? t('sync.lastSynced', { time: formatSyncTime(lastPulledAt, i18n.language) })
     : '';

@@ -12,7 +12,10 @@ function hasReadAnyTopic(query: Query, changedTopics: ReadonlySet<Topic>): boole
 }
 
 /** Refetches the queries that have read any of `topics`. */
-export async function refreshQueries(client: QueryClient, topics: ReadonlySet<Topic>): Promise<void> {
+export async function refreshQueries(
+  client: QueryClient,
+  topics: ReadonlySet<Topic>,
+): Promise<void> {
   const predicate = (query: Query): boolean => hasReadAnyTopic(query, topics);
   // Removed rather than marked stale, so that no form is initialized from outdated data.
   client.removeQueries({ predicate: (query) => !query.getObserversCount() && predicate(query) });

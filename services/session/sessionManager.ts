@@ -19,9 +19,7 @@ type SignedOutState = {
 };
 
 export type AuthState =
-  | { status: 'loading' }
-  | SignedOutState
-  | { status: 'signed_in'; session: Session };
+  { status: 'loading' } | SignedOutState | { status: 'signed_in'; session: Session };
 
 export type SessionManager = {
   state: Observable<AuthState>;

@@ -9,7 +9,10 @@ export async function loadCredentials(tokenStore: KeyValueStore): Promise<Creden
   return json === null ? null : JSON.parse(json);
 }
 
-export function saveCredentials(tokenStore: KeyValueStore, credentials: Credentials): Promise<void> {
+export function saveCredentials(
+  tokenStore: KeyValueStore,
+  credentials: Credentials,
+): Promise<void> {
   return tokenStore.set(CREDENTIALS_KEY, JSON.stringify(credentials));
 }
 

@@ -2,8 +2,8 @@ import { eq, isNotNull } from 'drizzle-orm';
 
 import { formatRecordKey, type RecordKey } from '@/services/database/bulkSql';
 import type { WriteContext } from '@/services/database/database';
-import { selectRowsByKey, toRecordRow, toSyncRecord } from '@/services/database/recordRows';
 import type { RecordReader } from '@/services/database/recordReader';
+import { selectRowsByKey, toRecordRow, toSyncRecord } from '@/services/database/recordRows';
 import type { RecordStore } from '@/services/database/recordStore';
 import { syncQueue } from '@/services/database/schema';
 import { eraseRecordRows, writeRecordRows } from '@/services/database/writeRecordRows';
@@ -40,7 +40,11 @@ export function listFailedRecords(reader: RecordReader, limit: number): Promise<
     return entries.flatMap(({ error_code, server_record, ...key }) => {
       const row = rows.get(formatRecordKey(key));
       if (!row || !error_code) return [];
-      return { record: toSyncRecord(row), errorCode: error_code, hasServerVersion: !!server_record };
+      return {
+        record: toSyncRecord(row),
+        errorCode: error_code,
+        hasServerVersion: !!server_record,
+      };
     });
   });
 }

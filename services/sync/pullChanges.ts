@@ -34,7 +34,7 @@ async function applyPage(context: WriteContext, page: PullPage, userId: string):
 /** Pulls one page at a time, so memory does not grow with the size of the company. */
 export async function pullChanges(context: SyncContext): Promise<void> {
   const { database, http, userId, getNowMs } = context;
-  for (let hasMore = true; hasMore; ) {
+  for (let hasMore = true; hasMore;) {
     const cursor = await database.read((db) => selectSetting(db, 'pull_cursor'));
     const requestedAtMs = getNowMs();
     const page = await pullPage(http, cursor);

@@ -19,7 +19,11 @@ async function selectPendingUploadCount(db: Sql): Promise<number> {
     .select({ id: records.id })
     .from(records)
     .where(
-      and(eq(records.type, 'media'), eq(records.id, mediaFiles.media_id), isNull(records.deleted_at)),
+      and(
+        eq(records.type, 'media'),
+        eq(records.id, mediaFiles.media_id),
+        isNull(records.deleted_at),
+      ),
     );
   const queueEntry = db
     .select({ id: syncQueue.id })

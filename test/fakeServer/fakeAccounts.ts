@@ -60,7 +60,9 @@ export function createFakeAccounts(records: ReturnType<typeof createFakeRecords>
       const { email, display_name, company_name } = body as Schemas['SignupRequest'];
       if (findMember(email)) throw new FakeApiError(409, 'email_taken');
       if (company_name) saveCompany(company_name);
-      return { data: saveMember({ email, display_name, role: company_name ? 'admin' : 'surveyor' }) };
+      return {
+        data: saveMember({ email, display_name, role: company_name ? 'admin' : 'surveyor' }),
+      };
     },
     'POST /auth/login': ({ body }) => {
       const { email, password } = body as Schemas['LoginRequest'];
@@ -69,7 +71,9 @@ export function createFakeAccounts(records: ReturnType<typeof createFakeRecords>
       return { data: issueTokens(member) };
     },
     'POST /auth/refresh': ({ body }) => {
-      const member = members.get(userIdsByRefreshToken.get((body as Credentials).refresh_token) ?? '');
+      const member = members.get(
+        userIdsByRefreshToken.get((body as Credentials).refresh_token) ?? '',
+      );
       if (!member) throw new FakeApiError(401, 'invalid_refresh_token');
       return { data: issueTokens(member) };
     },

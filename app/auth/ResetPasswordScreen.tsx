@@ -1,6 +1,36 @@
-import type { AuthScreenProps } from '@/app/navigation/routes';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function ResetPasswordScreen({ route }: AuthScreenProps<'ResetPassword'>) {
-  return <EmptyState icon="construct-outline" title={route.name} />;
+import type { AuthScreenProps } from '@/app/navigation/routes';
+import { AuthLayout } from '@/components/account/AuthLayout';
+import { ResetConfirmationForm } from '@/components/account/ResetConfirmationForm';
+import { ResetRequestForm } from '@/components/account/ResetRequestForm';
+
+export function ResetPasswordScreen({ navigation, route }: AuthScreenProps<'ResetPassword'>) {
+  const { t } = useTranslation();
+  const [email, setEmail] = useState(route.params.email);
+  const [isCodeSent, setIsCodeSent] = useState(false);
+
+  function showCodeForm(recipient: string): void {
+    setEmail(recipient);
+    setIsCodeSent(true);
+  }
+
+  return (
+    <AuthLayout
+      title={t('account.reset.title')}
+      message={
+        isCodeSent
+          ? t('account.reset.confirmMessage', { email })
+          : t('account.reset.requestMessage')
+      }
+      onBack={navigation.goBack}
+    >
+      {isCodeSent ? (
+        <ResetConfirmationForm email={email} onRequestAgain={() => setIsCodeSent(false)} />
+      ) : (
+        <ResetRequestForm initialEmail={email} onContinue={showCodeForm} />
+      )}
+    </AuthLayout>
+  );
 }

@@ -15,7 +15,7 @@ type Props = {
   projects: ProjectSummary[];
   hasNextPage: boolean;
   header: ReactElement;
-  emptyState: ReactElement;
+  emptyState: ReactElement | null;
   onEndReached: () => void;
   onOpen: (projectId: string) => void;
 };

@@ -52,3 +52,14 @@ export function saveProject(store: RecordStore, { before, after }: ProjectEdit):
     }
   });
 }
+
+/** Unlike the project's summary, this is also available after the project is deleted. */
+export async function getProjectOverview(
+  reader: RecordReader,
+  projectId: string,
+): Promise<{ name: string; client: Client | null; isDeleted: boolean } | null> {
+  const record = await reader.getRecord('project', projectId);
+  if (!record) return null;
+  const client = await reader.get('client', record.data.client_id);
+  return { name: record.data.name, client, isDeleted: record.deleted_at !== null };
+}

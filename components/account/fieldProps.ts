@@ -1,0 +1,22 @@
+import type { TextFieldProps } from '@/components/ui/TextField';
+
+export const EMAIL_FIELD_PROPS = {
+  icon: 'mail-outline',
+  keyboardType: 'email-address',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} satisfies Partial<TextFieldProps>;
+
+export const CODE_FIELD_PROPS = {
+  icon: 'key-outline',
+  autoComplete: 'one-time-code',
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+} satisfies Partial<TextFieldProps>;
+
+/** A Next key that keeps the keyboard open. */
+export const NEXT_KEY_PROPS = {
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+} satisfies Partial<TextFieldProps>;

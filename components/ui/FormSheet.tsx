@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -7,27 +8,24 @@ import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 type Props = {
   title: string;
-  submitLabel: string;
   isDirty: boolean;
-  isSubmitting: boolean;
-  /** Why the last submission failed. */
-  error?: string;
+  /** The state of the mutation that `onSubmit` starts. */
+  save: { isPending: boolean; isError: boolean };
   onSubmit: () => void;
   onClose: () => void;
   children: ReactNode;
 };
 
-/** A sheet with a pinned submit button, which asks before it discards input. Mount it to open it. */
+/** A sheet with a pinned Save button, which asks before it discards input. Mount it to open it. */
 export function FormSheet({
   title,
-  submitLabel,
   isDirty,
-  isSubmitting,
-  error,
+  save,
   onSubmit,
   onClose,
   children,
 }: Props) {
+  const { t } = useTranslation();
   const { confirmDiscard, discardDialog } = useDiscardConfirmation();
 
   async function requestClose(): Promise<void> {
@@ -41,8 +39,8 @@ export function FormSheet({
       onClose={requestClose}
       footer={
         <>
-          {!!error && <Banner tone="error" message={error} />}
-          <Button label={submitLabel} isLoading={isSubmitting} onPress={onSubmit} />
+          {save.isError && <Banner tone="error" message={t('common.states.saveFailed')} />}
+          <Button label={t('common.actions.save')} isLoading={save.isPending} onPress={onSubmit} />
           {discardDialog}
         </>
       }

@@ -42,10 +42,8 @@ export function VariantSheet({ variant, usage, onSave, onRemove, onClose }: Prop
   return (
     <FormSheet
       title={t(isNew ? 'projects.variant.newTitle' : 'projects.variant.editTitle')}
-      submitLabel={t('common.actions.save')}
       isDirty={form.formState.isDirty}
-      isSubmitting={save.isPending}
-      error={save.isError ? t('common.states.saveFailed') : undefined}
+      save={save}
       onSubmit={form.handleSubmit((values) => save.mutate({ ...variant, ...values }))}
       onClose={onClose}
     >

@@ -24,8 +24,9 @@ export function ProjectsScreen({ navigation }: HomeTabProps<'Projects'>) {
   const canCreate = useCanWrite('project');
   const [filter, setFilter] = useState(NO_FILTER);
   const query = useProjectSummaries(filter);
-  const { data: isFirstPullComplete } = useDatabaseQuery(['isFirstPullComplete'], async (reader) =>
-    (await getSetting(reader, 'first_pull_progress')) === null,
+  const { data: isFirstPullComplete } = useDatabaseQuery(
+    ['isFirstPullComplete'],
+    async (reader) => (await getSetting(reader, 'first_pull_progress')) === null,
   );
   const isFiltered = filter.search !== '' || filter.status !== null;
   // While the filter changes, `query.data` is still the previous filter's result.

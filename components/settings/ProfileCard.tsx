@@ -14,7 +14,12 @@ export function ProfileCard() {
       <Avatar member={member} size={68} />
       <View style={styles.texts}>
         <AppText variant="heading">{member.display_name}</AppText>
-        <AppText variant="detail" color={colors.secondaryText} numberOfLines={1} style={styles.email}>
+        <AppText
+          variant="detail"
+          color={colors.secondaryText}
+          numberOfLines={1}
+          style={styles.email}
+        >
           {member.email}
         </AppText>
         <RoleBadge role={member.role} />

@@ -17,14 +17,7 @@ type Props = {
 };
 
 /** A sheet with a pinned Save button, which asks before it discards input. Mount it to open it. */
-export function FormSheet({
-  title,
-  isDirty,
-  save,
-  onSubmit,
-  onClose,
-  children,
-}: Props) {
+export function FormSheet({ title, isDirty, save, onSubmit, onClose, children }: Props) {
   const { t } = useTranslation();
   const { confirmDiscard, discardDialog } = useDiscardConfirmation();
 

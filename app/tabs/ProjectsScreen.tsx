@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { HomeTabProps } from '@/app/navigation/routes';
-import { FirstSyncBanner } from '@/components/projects/FirstSyncBanner';
+import { FirstSyncProgress } from '@/components/sync/FirstSyncProgress';
 import { ProjectFilterBar } from '@/components/projects/ProjectFilterBar';
 import { ProjectList } from '@/components/projects/ProjectList';
 import { ProjectsEmptyState } from '@/components/projects/ProjectsEmptyState';
@@ -53,7 +53,7 @@ export function ProjectsScreen({ navigation }: HomeTabProps<'Projects'>) {
           />
         )}
       </TabTitle>
-      <FirstSyncBanner />
+      <FirstSyncProgress />
       {hasFilterBar && <ProjectFilterBar filter={filter} onChange={setFilter} />}
     </View>
   );

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { HomeTabProps } from '@/app/navigation/routes';
-import { FirstSyncProgress } from '@/components/sync/FirstSyncProgress';
 import { ProjectFilterBar } from '@/components/projects/ProjectFilterBar';
 import { ProjectList } from '@/components/projects/ProjectList';
 import { ProjectsEmptyState } from '@/components/projects/ProjectsEmptyState';
+import { FirstSyncProgress } from '@/components/sync/FirstSyncProgress';
 import { Button } from '@/components/ui/Button';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { TabTitle } from '@/components/ui/TabTitle';

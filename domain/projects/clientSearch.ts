@@ -15,7 +15,7 @@ export function buildClientSearchIndex(clients: readonly Client[]): ClientSearch
 
 /** Returns the clients whose name or phone number contains every word of `search`. */
 export function searchClients(index: ClientSearchIndex, search: string): Client[] {
-  const isPhoneNumber = /^[\d\s+()]+$/.test(search);
+  const isPhoneNumber = /^[\d\s+()-]+$/.test(search);
   const words = normalizeSearchText(search).split(isPhoneNumber ? /\D/ : ' ');
   return index
     .filter(({ searchText }) => words.every((word) => searchText.includes(word)))

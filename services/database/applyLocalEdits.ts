@@ -56,10 +56,9 @@ export async function applyLocalEdits(
   context: WriteContext,
   edits: readonly LocalEdit[],
   author: Author,
-  deviceNowMs: number,
 ): Promise<void> {
   if (edits.length === 0) return;
-  const serverNowMs = deviceNowMs + (await selectSetting(context.db, 'clock_offset_ms'));
+  const serverNowMs = Date.now() + (await selectSetting(context.db, 'clock_offset_ms'));
   const previousRows = await selectRowsByKey(context.db, edits);
 
   const changes = [...groupBy(edits, formatRecordKey)].flatMap(([key, recordEdits]) => {

@@ -60,18 +60,14 @@ function createTransaction(
   return { tx, flushEdits };
 }
 
-export function createRecordStore(
-  database: Database,
-  getAuthor: () => Author,
-  getNowMs: () => number = Date.now,
-): RecordStore {
+export function createRecordStore(database: Database, getAuthor: () => Author): RecordStore {
   return {
     ...createRecordReader((_topics, run) => database.read(run)),
     database,
     transaction: (run) =>
       database.write(async (context) => {
         const { tx, flushEdits } = createTransaction(context, (edits) =>
-          applyLocalEdits(context, edits, getAuthor(), getNowMs()),
+          applyLocalEdits(context, edits, getAuthor()),
         );
         const result = await run(tx);
         await flushEdits();

@@ -33,12 +33,12 @@ async function applyPage(context: WriteContext, page: PullPage, userId: string):
 
 /** Pulls one page at a time, so memory does not grow with the size of the company. */
 export async function pullChanges(context: SyncContext): Promise<void> {
-  const { database, http, userId, getNowMs } = context;
+  const { database, http, userId } = context;
   for (let hasMore = true; hasMore;) {
     const cursor = await database.read((db) => selectSetting(db, 'pull_cursor'));
-    const requestedAtMs = getNowMs();
+    const requestedAtMs = Date.now();
     const page = await pullPage(http, cursor);
-    const clockOffsetMs = Date.parse(page.server_time) - (requestedAtMs + getNowMs()) / 2;
+    const clockOffsetMs = Date.parse(page.server_time) - (requestedAtMs + Date.now()) / 2;
 
     hasMore = await database.write(async (writeContext) => {
       await writeSetting(writeContext, 'clock_offset_ms', Math.round(clockOffsetMs));

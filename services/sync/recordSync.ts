@@ -27,9 +27,9 @@ export function createRecordSync(context: SyncContext): () => Promise<void> {
   let catalogCheckedAtMs = -Infinity;
 
   async function refreshStaleCatalog(): Promise<void> {
-    if (context.getNowMs() - catalogCheckedAtMs < CATALOG_MAX_AGE_MS) return;
+    if (Date.now() - catalogCheckedAtMs < CATALOG_MAX_AGE_MS) return;
     await refreshOfficialCatalog(context);
-    catalogCheckedAtMs = context.getNowMs();
+    catalogCheckedAtMs = Date.now();
   }
 
   return () => runSteps([pushQueue, refreshStaleCatalog, () => pullChanges(context)]);

@@ -7,5 +7,4 @@ export type SyncContext = {
   database: Database;
   http: AxiosInstance;
   userId: string;
-  getNowMs: () => number;
 };

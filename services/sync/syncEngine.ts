@@ -33,7 +33,7 @@ export type SyncEngine = {
 export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   const { store, api, connectivity, userId, transferMedia } = options;
   const { database } = store;
-  const syncRecords = createRecordSync({ database, http: api.http, userId, getNowMs: Date.now });
+  const syncRecords = createRecordSync({ database, http: api.http, userId });
   const connection = createObservable<ConnectionState>('online');
   const isOffline = (): boolean => connection.get() === 'offline';
   let isForeground = true;

@@ -15,6 +15,7 @@ def _build_configuration() -> dict[str, Any]:
         "broker_transport_options": {
             "global_keyprefix": settings.redis_key_prefix,
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_timeout": 5 * REDIS_TIMEOUT_SECONDS,
             # A request that queues a job fails at once while Redis is down.
             "max_retries": 0,
         },

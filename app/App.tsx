@@ -1,46 +1,24 @@
-import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
-import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 
 import { RootNavigator } from '@/app/navigation/RootNavigator';
-import { layoutStyles } from '@/components/ui/layoutStyles';
-import { ToastProvider } from '@/components/ui/ToastProvider';
-import { DeviceServicesContext } from '@/contexts/DeviceServicesContext';
-import { createI18n } from '@/locales/i18n';
+import { colors } from '@/constants/theme';
 import type { DeviceServices } from '@/services/device/deviceServices';
-import { getDeviceLanguage, loadLanguage } from '@/services/language/languagePreference';
 
-import { CrashScreen } from './CrashScreen';
+import { AppProviders } from './AppProviders';
 
 type Props = { deviceServices: DeviceServices; apiUrl: string };
 
-export function App({ deviceServices, apiUrl }: Props) {
-  const [i18n] = useState(() => createI18n(getDeviceLanguage()));
+const navigationTheme: Theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.orangeText, background: colors.page, card: colors.card, text: colors.navy, border: colors.border },
+};
 
-  useEffect(() => {
-    void loadLanguage(deviceServices.preferences).then(i18n.changeLanguage);
-  }, [deviceServices, i18n]);
-
+export function App(props: Props) {
   return (
-    <GestureHandlerRootView style={layoutStyles.fill}>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <I18nextProvider i18n={i18n}>
-            <StatusBar style="dark" />
-            <ErrorBoundary FallbackComponent={CrashScreen}>
-              <DeviceServicesContext value={deviceServices}>
-                <ToastProvider>
-                  <RootNavigator key={apiUrl} />
-                </ToastProvider>
-              </DeviceServicesContext>
-            </ErrorBoundary>
-          </I18nextProvider>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <AppProviders {...props}>
+      <NavigationContainer theme={navigationTheme}>
+        <RootNavigator />
+      </NavigationContainer>
+    </AppProviders>
   );
 }

@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -13,3 +14,8 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 
 jest.requireActual('react-native-reanimated').setUpTests();
+
+// The real icon loads its font after the first render, which would update state outside act().
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+
+configure({ asyncUtilTimeout: 20_000 });

@@ -1,25 +1,16 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { useAuth } from '@/contexts/AuthContext';
 
-import { colors } from '@/constants/theme';
-
+import { AuthNavigator } from './AuthNavigator';
 import { MainNavigator } from './MainNavigator';
 
-const navigationTheme: Theme = {
-  ...DefaultTheme,
-  colors: {
-    ...DefaultTheme.colors,
-    primary: colors.orangeText,
-    background: colors.page,
-    card: colors.card,
-    text: colors.navy,
-    border: colors.border,
-  },
-};
-
 export function RootNavigator() {
-  return (
-    <NavigationContainer theme={navigationTheme}>
-      <MainNavigator />
-    </NavigationContainer>
-  );
+  switch (useAuth().state.status) {
+    case 'loading':
+      return <LoadingState />;
+    case 'signed_out':
+      return <AuthNavigator />;
+    case 'signed_in':
+      return <MainNavigator />;
+  }
 }

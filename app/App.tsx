@@ -10,7 +10,14 @@ type Props = { deviceServices: DeviceServices; apiUrl: string };
 
 const navigationTheme: Theme = {
   ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, primary: colors.orangeText, background: colors.page, card: colors.card, text: colors.navy, border: colors.border },
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.orangeText,
+    background: colors.page,
+    card: colors.card,
+    text: colors.navy,
+    border: colors.border,
+  },
 };
 
 export function App(props: Props) {

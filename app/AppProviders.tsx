@@ -31,8 +31,10 @@ export function AppProviders({ deviceServices, apiUrl, children }: Props) {
           <I18nextProvider i18n={i18n}>
             <StatusBar style="dark" />
             <ErrorBoundary FallbackComponent={CrashScreen}>
-              <SessionProvider deviceServices={deviceServices} apiUrl={apiUrl}><ToastProvider>{children}</ToastProvider></SessionProvider>
-</ErrorBoundary>
+              <SessionProvider deviceServices={deviceServices} apiUrl={apiUrl}>
+                <ToastProvider>{children}</ToastProvider>
+              </SessionProvider>
+            </ErrorBoundary>
           </I18nextProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -13,12 +13,21 @@ function getContrast(first, second) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-test.each(Object.entries(tones))('the %s tone has AA contrast', (_name, { foreground, background }) => {
-  expect(getContrast(foreground, background)).toBeGreaterThanOrEqual(4.5);
-});
+test.each(Object.entries(tones))(
+  'the %s tone has AA contrast',
+  (_name, { foreground, background }) => {
+    expect(getContrast(foreground, background)).toBeGreaterThanOrEqual(4.5);
+  },
+);
 
 test.each([
-  ['navy', 'orange'], ['orangeText', 'page'], ['secondaryText', 'page'], ['secondaryText', 'track'], ['secondaryText', 'border'], ['secondaryTextOnNavy', 'navy'], ['card', 'error'],
+  ['navy', 'orange'],
+  ['orangeText', 'page'],
+  ['secondaryText', 'page'],
+  ['secondaryText', 'track'],
+  ['secondaryText', 'border'],
+  ['secondaryTextOnNavy', 'navy'],
+  ['card', 'error'],
 ])('%s text on %s has AA contrast', (text, background) => {
   expect(getContrast(colors[text], colors[background])).toBeGreaterThanOrEqual(4.5);
 });

@@ -36,7 +36,12 @@ export async function renderAppAtStart(role?: Role, records: SeedRecord[] = []) 
     </AppProviders>,
   );
   await waitFor(() => expect(navigation.isReady()).toBe(true));
-  return { server, deviceServices, navigation, getSession: () => onAuthChange.mock.lastCall[0].session };
+  return {
+    server,
+    deviceServices,
+    navigation,
+    getSession: () => onAuthChange.mock.lastCall[0].session,
+  };
 }
 
 type Options = {

@@ -1,3 +1,4 @@
+import { SyncNoticePrompt } from '@/components/sync/SyncNoticePrompt';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { useAuth } from '@/contexts/AuthContext';
 
@@ -11,6 +12,11 @@ export function RootNavigator() {
     case 'signed_out':
       return <AuthNavigator />;
     case 'signed_in':
-      return <MainNavigator />;
+      return (
+        <>
+          <MainNavigator />
+          <SyncNoticePrompt />
+        </>
+      );
   }
 }

@@ -6,7 +6,11 @@ import { AppText } from './AppText';
 import { CollapsibleCard } from './CollapsibleCard';
 
 function buildCard(hasError) {
-  return <CollapsibleCard title="Gaps" summary="No gaps" hasError={hasError}><AppText>Left gap</AppText></CollapsibleCard>;
+  return (
+    <CollapsibleCard title="Gaps" summary="No gaps" hasError={hasError}>
+      <AppText>Left gap</AppText>
+    </CollapsibleCard>
+  );
 }
 
 test('shows its summary in place of its content', () => {

@@ -5,7 +5,10 @@ import { selectOption } from '@/test/userActions';
 
 import { SelectField } from './SelectField';
 
-const options = [{ value: 45, label: 'Mitre' }, { value: 90, label: 'Square' }];
+const options = [
+  { value: 45, label: 'Mitre' },
+  { value: 90, label: 'Square' },
+];
 
 test('reports the value of the chosen option with its type', async () => {
   const onChange = jest.fn();
@@ -26,7 +29,15 @@ test('lets the first option be chosen while nothing is selected', async () => {
 });
 
 test('shows its error', () => {
-  renderComponent(<SelectField label="Angle" options={options} value={null} onChange={jest.fn()} error="Choose an angle" />);
+  renderComponent(
+    <SelectField
+      label="Angle"
+      options={options}
+      value={null}
+      onChange={jest.fn()}
+      error="Choose an angle"
+    />,
+  );
 
   expect(screen.getByRole('alert')).toHaveTextContent('Choose an angle');
 });

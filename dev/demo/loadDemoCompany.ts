@@ -11,7 +11,9 @@ export async function pushDemoProjects(http: AxiosInstance): Promise<void> {
   const getOfficialSeries = await fetchOfficialSeries(http);
   for (const { projects, ...clientData } of DEMO_CLIENTS) {
     const client = { id: randomUUID(), ...clientData };
-    const projectRecords = projects.flatMap((seed) => buildProjectRecords(client, seed, getOfficialSeries).records);
+    const projectRecords = projects.flatMap(
+      (seed) => buildProjectRecords(client, seed, getOfficialSeries).records,
+    );
     await pushRecords(http, [['client', client], ...projectRecords]);
   }
 }

@@ -11,7 +11,13 @@ import { API_PORT, EXPO_PORT } from '@/dev/ports';
 
 import { DEV_DIRECTORY, EXPO_CLI_PATH } from './paths';
 import { findFreePort, isPortOpen, stopProcess } from './processes';
-import { prepareDatabase, type ServerSettings, startApi, startMailSink, startWorker } from './serverProcesses';
+import {
+  prepareDatabase,
+  type ServerSettings,
+  startApi,
+  startMailSink,
+  startWorker,
+} from './serverProcesses';
 import { DATABASE_URL, REDIS_URL } from './serviceUrls';
 
 const DATA_DIRECTORY = path.join(DEV_DIRECTORY, '.data');
@@ -40,7 +46,8 @@ function printAddresses(): void {
   console.log(`\nAPI       http://localhost:${API_PORT} (reference at /docs)`);
   console.log(`Preview   http://localhost:${EXPO_PORT}`);
   console.log('Mail      printed in this terminal');
-  for (const [role, { email, password }] of Object.entries(DEMO_LOGINS)) console.log(`${role.padEnd(10)}${email} / ${password}`);
+  for (const [role, { email, password }] of Object.entries(DEMO_LOGINS))
+    console.log(`${role.padEnd(10)}${email} / ${password}`);
   console.log();
 }
 
@@ -60,7 +67,12 @@ async function startAll(children: ChildProcess[]): Promise<void> {
   children.push(await startApi(settings));
   await loadDemoCompany(`http://127.0.0.1:${API_PORT}`);
   printAddresses();
-  children.push(spawn(process.execPath, [EXPO_CLI_PATH, 'start', `--port=${EXPO_PORT}`], { cwd: DEV_DIRECTORY, stdio: 'inherit' }));
+  children.push(
+    spawn(process.execPath, [EXPO_CLI_PATH, 'start', `--port=${EXPO_PORT}`], {
+      cwd: DEV_DIRECTORY,
+      stdio: 'inherit',
+    }),
+  );
 }
 
 async function main(): Promise<void> {

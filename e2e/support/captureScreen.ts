@@ -4,5 +4,8 @@ import { type Page, test } from '@playwright/test';
 export async function captureScreen(page: Page, name: string) {
   const { width, height } = test.info().project.use.viewport;
   await page.evaluate(() => document.fonts.ready);
-  await page.screenshot({ path: `screenshots/${width}x${height}/${name}.png`, animations: 'disabled' });
+  await page.screenshot({
+    path: `screenshots/${width}x${height}/${name}.png`,
+    animations: 'disabled',
+  });
 }

@@ -13,6 +13,8 @@ function findMail(recipient: string) {
 /** Returns the text of the message that the worker delivers to `recipient`. */
 export async function waitForMail(recipient: string) {
   await expect.poll(() => findMail(recipient)).toBeDefined();
-  const [, base64Body] = findMail(recipient).match(/base64\r?\n(?:.+\r?\n)*\r?\n([A-Za-z0-9+/=\r\n]+)/);
+  const [, base64Body] = findMail(recipient).match(
+    /base64\r?\n(?:.+\r?\n)*\r?\n([A-Za-z0-9+/=\r\n]+)/,
+  );
   return Buffer.from(base64Body, 'base64').toString('utf8');
 }

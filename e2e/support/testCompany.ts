@@ -3,7 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { buildProjectRecords, type OpeningSeed } from '@/dev/demo/buildProjectRecords';
 import { pushDemoProjects } from '@/dev/demo/loadDemoCompany';
 import { DEMO_COMPANY_NAME, DEMO_LOGINS, type Login } from '@/dev/demo/logins';
-import { addMember, fetchOfficialSeries, pushRecords, type SeedRecord, signUp } from '@/dev/demo/seedingApi';
+import {
+  addMember,
+  fetchOfficialSeries,
+  pushRecords,
+  type SeedRecord,
+  signUp,
+} from '@/dev/demo/seedingApi';
 import { buildClient } from '@/test/factories';
 import type { Role } from '@/types/records';
 
@@ -31,7 +37,10 @@ export async function createTestCompany() {
       return login;
     },
 
-    async addProject(openings: OpeningSeed[] = [], { name = 'Ground floor', clientName = 'Harbour Hotel' } = {}) {
+    async addProject(
+      openings: OpeningSeed[] = [],
+      { name = 'Ground floor', clientName = 'Harbour Hotel' } = {},
+    ) {
       const client = buildClient({ name: clientName });
       const seed = { name, site_address: '12 Quay Street', openings };
       const seededProject = buildProjectRecords(client, seed, getOfficialSeries);

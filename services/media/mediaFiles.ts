@@ -1,14 +1,12 @@
-import type { AxiosInstance } from 'axios';
-
 import type { CapturedMedia, MediaKind } from '@/domain/media/mediaChanges';
+import type { ApiClient } from '@/services/api/apiClient';
 import type { RecordStore } from '@/services/database/recordStore';
 import type { DeviceServices } from '@/services/device/deviceServices';
 
 /** One member's database and media files on this device. */
 export type MediaStorage = { store: RecordStore; deviceServices: DeviceServices; userId: string };
 
-/** `api.http` sends the member's token. */
-export type MediaContext = MediaStorage & { api: { http: AxiosInstance } };
+export type MediaContext = MediaStorage & { api: ApiClient };
 
 export const MEDIA_FORMATS: Record<MediaKind, { extension: string; contentType: string }> = {
   photo: { extension: 'jpg', contentType: 'image/jpeg' },

@@ -1,5 +1,4 @@
-import { isAxiosError } from 'axios';
-
+import { ApiError } from '@/services/api/apiError';
 import {
   listDownloadableMedia,
   listUploadableMedia,
@@ -14,7 +13,7 @@ const PREFETCHED_PROJECT_COUNT = 100;
 
 /** One file missing on the server must not block the downloads after it. */
 function ignoreNotFound(error: unknown): void {
-  if (!isAxiosError(error) || error.response?.status !== 404) throw error;
+  if (!(error instanceof ApiError && error.status === 404)) throw error;
 }
 
 /** Tries each waiting upload once, and caches other devices' media. Rejects if a download fails. */

@@ -1,5 +1,4 @@
-import { isAxiosError } from 'axios';
-
+import { hasErrorCode } from '@/services/api/apiError';
 import { setUploadState, type UploadState } from '@/services/database/repositories/mediaFiles';
 import type { Media } from '@/types/records';
 
@@ -34,7 +33,6 @@ export async function uploadMedia(context: MediaContext, media: Media): Promise<
     await postFile(context, media);
     await saveState('uploaded');
   } catch (error) {
-    const isUnreachable = isAxiosError(error) && !error.response;
-    await saveState(isUnreachable ? 'local' : 'failed');
+    await saveState(hasErrorCode(error, 'network', 'timeout') ? 'local' : 'failed');
   }
 }

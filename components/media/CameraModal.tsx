@@ -34,19 +34,19 @@ export function CameraModal({ media }: { media: OpeningMedia }) {
     if (!isStored) setErrorMessage(t('media.photoFailed'));
   }
 
-  function closeCamera(): void {
+  function closeUnlessCapturing(): void {
     // Unmounting the camera during a capture would lose that photo.
     if (cameraState !== 'capturing') media.closeCamera();
   }
 
   return (
-    <FullScreenModal onClose={closeCamera}>
+    <FullScreenModal onClose={media.closeCamera}>
       <Row style={styles.topBar}>
         <IconButton
           icon="close"
           label={t('common.actions.close')}
           color={colors.textOnNavy}
-          onPress={closeCamera}
+          onPress={media.closeCamera}
         />
         <AppText
           variant="bodyStrong"
@@ -84,7 +84,7 @@ export function CameraModal({ media }: { media: OpeningMedia }) {
         lastPhoto={media.photos.at(-1)}
         isShutterEnabled={cameraState === 'ready'}
         onShutter={takePhoto}
-        onDone={closeCamera}
+        onDone={closeUnlessCapturing}
       />
     </FullScreenModal>
   );

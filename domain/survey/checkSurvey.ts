@@ -27,19 +27,23 @@ function findImplausibleDiagonals(opening: Opening): Finding[] {
     .map((diagonal_mm) => ({ kind: 'implausible_diagonal', diagonal_mm, expected_mm }));
 }
 
-function listFindings(opening: Opening, sameReferenceCount: number): Finding[] {
+export function findOutOfSquare(opening: Opening): Finding | null {
   const { diag1_mm, diag2_mm, tolerance_mm } = opening;
+  if (diag1_mm === null || diag2_mm === null || !isOutOfSquare(opening)) return null;
+  return { kind: 'out_of_square', difference_mm: Math.abs(diag1_mm - diag2_mm), tolerance_mm };
+}
+
+function listFindings(opening: Opening, sameReferenceCount: number): Finding[] {
   const [error] = opening.calculation_errors;
-  const findings = findImplausibleDiagonals(opening);
-  if (error) findings.unshift({ kind: 'calculation_error', error });
-  if (diag1_mm !== null && diag2_mm !== null && isOutOfSquare(opening)) {
-    const difference_mm = Math.abs(diag1_mm - diag2_mm);
-    findings.push({ kind: 'out_of_square', difference_mm, tolerance_mm });
-  }
-  if (sameReferenceCount > 1) {
-    findings.push({ kind: 'repeated_reference', openingCount: sameReferenceCount });
-  }
-  return findings;
+  const findings: (Finding | null)[] = [
+    error ? { kind: 'calculation_error', error } : null,
+    ...findImplausibleDiagonals(opening),
+    findOutOfSquare(opening),
+    sameReferenceCount > 1
+      ? { kind: 'repeated_reference', openingCount: sameReferenceCount }
+      : null,
+  ];
+  return findings.filter((finding) => finding !== null);
 }
 
 /** "W1", "w1" and "W 1" would be confused on a label, so they count as one reference. */

@@ -5,16 +5,20 @@ import { hashOpenings } from './hashOpenings';
 const variant = buildVariant();
 const first = buildOpening({ ref: 'W1', variant_id: variant.id });
 const second = buildOpening({ ref: 'W2', variant_id: variant.id });
-const signedHash = hashOpenings([first, second], [variant]);
+const signedHash = hashWithVariant([first, second], variant);
+
+function hashWithVariant(openings, variant) {
+  return hashOpenings(openings.map((opening) => ({ opening, variant })));
+}
 
 test('ignores the order of the openings', () => {
-  expect(hashOpenings([second, first], [variant])).toBe(signedHash);
+  expect(hashWithVariant([second, first], variant)).toBe(signedHash);
 });
 
 test('ignores a recalculation', () => {
   const recalculated = { ...first, calculation_id: 'other', series_version: 2, cut_pieces: [] };
 
-  expect(hashOpenings([recalculated, second], [variant])).toBe(signedHash);
+  expect(hashWithVariant([recalculated, second], variant)).toBe(signedHash);
 });
 
 test.each([
@@ -24,13 +28,13 @@ test.each([
   { notes: 'Obscure glass' },
   { sections: [buildSection({ kind: 'hinged' })] },
 ])('changes with %j', (change) => {
-  expect(hashOpenings([{ ...first, ...change }, second], [variant])).not.toBe(signedHash);
+  expect(hashWithVariant([{ ...first, ...change }, second], variant)).not.toBe(signedHash);
 });
 
 test('changes when an opening is removed', () => {
-  expect(hashOpenings([first], [variant])).not.toBe(signedHash);
+  expect(hashWithVariant([first], variant)).not.toBe(signedHash);
 });
 
 test('changes with the colour of a variant in use', () => {
-  expect(hashOpenings([first, second], [{ ...variant, color: 'oak' }])).not.toBe(signedHash);
+  expect(hashWithVariant([first, second], { ...variant, color: 'oak' })).not.toBe(signedHash);
 });

@@ -1,6 +1,7 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 
-import type { Opening, Section, Variant } from '@/types/records';
+import type { OpeningWithVariant } from '@/domain/opening/openingWithVariant';
+import type { Opening, Section } from '@/types/records';
 
 // What the client agrees to. The calculation is left out, so Recalculate keeps a signature valid.
 // Changing these lists or the namespace makes every stored signature cover an earlier version.
@@ -40,7 +41,7 @@ const SECTION_FIELDS = [
 
 const HASH_NAMESPACE = '3f0c7c52-6b1e-4d8a-9a57-1c2f5e8b7d40';
 
-function serializeOpening(opening: Opening, variant: Variant | undefined): string {
+function serializeOpening({ opening, variant }: OpeningWithVariant): string {
   return JSON.stringify([
     OPENING_FIELDS.map((field) => opening[field]),
     opening.sections.map((section) => SECTION_FIELDS.map((field) => section[field])),
@@ -50,10 +51,6 @@ function serializeOpening(opening: Opening, variant: Variant | undefined): strin
 }
 
 /** Returns a digest of the surveyed values that does not depend on the order of `openings`. */
-export function hashOpenings(openings: Opening[], variants: Variant[]): string {
-  const variantsById = new Map(variants.map((variant) => [variant.id, variant]));
-  const serializedOpenings = openings.map((opening) =>
-    serializeOpening(opening, variantsById.get(opening.variant_id)),
-  );
-  return createNameBasedUuid(serializedOpenings.sort().join('\n'), HASH_NAMESPACE);
+export function hashOpenings(openings: readonly OpeningWithVariant[]): string {
+  return createNameBasedUuid(openings.map(serializeOpening).sort().join('\n'), HASH_NAMESPACE);
 }

@@ -1,4 +1,5 @@
 import { useLayoutEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import {
   addMedia,
@@ -65,11 +66,13 @@ export function useOpeningMedia({ openingId, changes, onChange }: Options) {
   const isRecording = startedAtMs !== null;
 
   async function openCamera(): Promise<void> {
+    Keyboard.dismiss();
     if (await camera.requestPermission()) setIsCameraOpen(true);
     else setDeniedPermission('camera');
   }
 
   async function toggleRecording(): Promise<void> {
+    Keyboard.dismiss();
     if (isRecording) await stopRecording();
     else if (await audio.requestPermission()) await startRecording();
     else setDeniedPermission('microphone');

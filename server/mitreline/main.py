@@ -5,8 +5,11 @@ from fastapi.middleware.cors import CORSMiddleware
 from mitreline.api import create_app
 from mitreline.config import get_settings
 from mitreline.database import require_database
+from mitreline.jobs import celery_app
 
 require_database()
+# Otherwise concurrent requests would race to configure Celery when they queue the first job.
+celery_app.finalize()
 
 app = create_app()
 app.add_middleware(

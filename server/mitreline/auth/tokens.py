@@ -15,7 +15,6 @@ TOKEN_LIFETIMES: dict[TokenKind, timedelta] = {
     "access": timedelta(minutes=15),
     "refresh": timedelta(days=90),
 }
-_ALGORITHM = "HS256"
 
 
 class TokenClaims(NamedTuple):
@@ -33,14 +32,17 @@ def encode_token(kind: TokenKind, claims: TokenClaims) -> str:
         "company_id": str(claims.company_id),
         "login_id": str(claims.login_id),
     }
-    return jwt.encode(payload, get_settings().jwt_secret.get_secret_value(), _ALGORITHM)
+    return jwt.encode(payload, _get_signing_key())
 
 
 def decode_token(kind: TokenKind, token: str) -> TokenClaims | None:
     """Return the claims, or None if token is malformed, expired or of another kind."""
-    key = get_settings().jwt_secret.get_secret_value()
     try:
-        payload = jwt.decode(token, key, [_ALGORITHM], audience=kind)
+        payload = jwt.decode(token, _get_signing_key(), audience=kind)
     except jwt.InvalidTokenError:
         return None
     return TokenClaims(UUID(payload["sub"]), UUID(payload["company_id"]), UUID(payload["login_id"]))
+
+
+def _get_signing_key() -> jwt.Key:
+    return jwt.Key.from_secret(get_settings().jwt_secret.get_secret_value(), "HS256")

@@ -4,6 +4,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import ValidationError
+from pydantic_core import ErrorDetails
 
 from mitreline.schemas import Code, Schema
 from mitreline.sync.consistency import find_inconsistencies
@@ -26,12 +27,16 @@ def parse_record(item: object) -> SyncRecord | InvalidRecord:
     try:
         record = RECORD_ADAPTER.validate_python(item)
     except ValidationError as error:
-        problems = [f"{'.'.join(map(str, each['loc']))}: {each['msg']}" for each in error.errors()]
+        problems = [_describe_problem(details) for details in error.errors()]
     else:
         problems = list(find_inconsistencies(record))
         if not problems:
             return record
     return InvalidRecord(_parse_key(item), "; ".join(problems[:_MAX_REPORTED_PROBLEMS]))
+
+
+def _describe_problem(details: ErrorDetails) -> str:
+    return f"{'.'.join(map(str, details['loc'])) or 'record'}: {details['msg']}"
 
 
 def _parse_key(item: object) -> RecordKey | None:

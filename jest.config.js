@@ -1,5 +1,9 @@
 const shared = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // The phone presets would otherwise resolve uuid to ES modules, which Jest does not load.
+    '^uuid$': require.resolve('uuid'),
+  },
   modulePathIgnorePatterns: [
     '<rootDir>/server/',
     '<rootDir>/dev/package.json',

@@ -1,18 +1,20 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
+import { useRestoreOpeningDraft } from '@/app/opening/useRestoreOpeningDraft';
 import { CatalogScreen } from '@/app/tabs/CatalogScreen';
 import { CompanyHeader } from '@/app/tabs/CompanyHeader';
 import { ProjectsScreen } from '@/app/tabs/ProjectsScreen';
 import { SettingsScreen } from '@/app/tabs/SettingsScreen';
 import { TeamScreen } from '@/app/tabs/TeamScreen';
 
-import type { HomeTabRoutes } from './routes';
+import type { HomeTabRoutes, MainScreenProps } from './routes';
 import { buildTabOptions, useTabBarOptions } from './tabOptions';
 
 const Tab = createBottomTabNavigator<HomeTabRoutes>();
 
-export function HomeTabs() {
+export function HomeTabs({ navigation }: MainScreenProps<'Home'>) {
+  useRestoreOpeningDraft(navigation);
   const { t } = useTranslation();
   const tabBarOptions = useTabBarOptions();
   return (

@@ -24,6 +24,7 @@ export const test = base.extend<Fixtures>({
     expect(errors).toEqual([]);
   },
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   async company({}, provide) {
     await provide(await createTestCompany());
   },

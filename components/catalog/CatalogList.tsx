@@ -6,10 +6,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { Row } from '@/components/ui/Row';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { TabTitle } from '@/components/ui/TabTitle';
+import { colors, spacing } from '@/constants/theme';
 import { listCatalogGroups } from '@/domain/series/catalogGroups';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import type { Series } from '@/types/records';
@@ -36,10 +36,7 @@ export function CatalogList({ seriesList, onOpenSeries, onNewSeries }: Props) {
 
   const header = (
     <View style={styles.header}>
-      <Row style={styles.titleRow}>
-        <AppText variant="title" role="heading" style={layoutStyles.fill}>
-          {t('catalog.title')}
-        </AppText>
+      <TabTitle title={t('catalog.title')}>
         {onNewSeries && (
           <Button
             variant="pill"
@@ -48,7 +45,7 @@ export function CatalogList({ seriesList, onOpenSeries, onNewSeries }: Props) {
             onPress={onNewSeries}
           />
         )}
-      </Row>
+      </TabTitle>
       <SearchField
         label={t('catalog.search')}
         placeholder={t('catalog.searchPlaceholder')}
@@ -112,6 +109,5 @@ export function CatalogList({ seriesList, onOpenSeries, onNewSeries }: Props) {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
-  titleRow: { minHeight: sizes.touchTarget },
   row: { flexDirection: 'row', gap: spacing.md },
 });

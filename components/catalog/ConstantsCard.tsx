@@ -2,6 +2,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { CollapsibleCard } from '@/components/ui/CollapsibleCard';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -16,12 +17,11 @@ import type { SeriesFormState } from '@/hooks/catalog/useSeriesForm';
 // The iOS numeric keypads have no minus sign.
 const SIGNED_DECIMAL_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
-export function ConstantsCard({
-  state: { form, values, constantArray },
-}: {
-  state: SeriesFormState;
-}) {
+type Props = { state: SeriesFormState; isInitiallyExpanded: boolean };
+
+export function ConstantsCard({ state, isInitiallyExpanded }: Props) {
   const { t } = useTranslation();
+  const { form, values, constantArray } = state;
   const { control } = form;
   const { errors } = useFormState({ control });
   const { fields, append, remove } = constantArray;
@@ -30,7 +30,14 @@ export function ConstantsCard({
       title={t('catalog.constants.title')}
       summary={formatConstants(parseConstants(values.constants)) || t('catalog.constants.summary')}
       hasError={!!errors.constants}
+      isInitiallyExpanded={isInitiallyExpanded}
     >
+      {/* A template's notes explain its constants. */}
+      {fields.length > 0 && values.notes !== '' && (
+        <AppText variant="caption" color={colors.secondaryText}>
+          {values.notes}
+        </AppText>
+      )}
       {fields.map(({ id }, index) => (
         <Row key={id} isTopAligned>
           <FormTextField

@@ -7,6 +7,7 @@ import { listConstantNames } from '@/domain/series/constantRows';
 import {
   buildNewPaneRuleValues,
   buildPaneRuleSchema,
+  followLeafCount,
   PANE_SCOPES,
   toPaneRuleFormValues,
 } from '@/domain/series/ruleForms';
@@ -42,12 +43,10 @@ export function PaneRuleSheet({
   const repetition = useController({ control: form.control, name: 'repetition' }).field;
   const formulaProps = { ...constantProps, control: form.control, rule: repetition.value };
 
-  /** A quantity of one pane per leaf follows the leaf count. */
-  function changeRepetition(rule: ScopedRule): void {
-    if (form.getValues('qty_formula') === String(repetition.value.leaf_count ?? 1)) {
-      form.setValue('qty_formula', String(rule.leaf_count ?? 1));
-    }
-    repetition.onChange(rule);
+  function changeRepetition(after: ScopedRule): void {
+    const change = { before: repetition.value, after };
+    form.setValue('qty_formula', followLeafCount(form.getValues('qty_formula'), 1, change));
+    repetition.onChange(after);
   }
 
   function submitAndClose(rule: PaneRule): void {

@@ -8,11 +8,12 @@ import { Row } from '@/components/ui/Row';
 import { SelectField } from '@/components/ui/SelectField';
 import { FIELD_LIMITS } from '@/constants/fieldLimits';
 import { spacing } from '@/constants/theme';
-import { hasCellVariables, hasLeaves } from '@/domain/cut-list/scopes';
+import { hasCellVariables, hasLeaves, type ScopedRule } from '@/domain/cut-list/scopes';
 import { listConstantNames } from '@/domain/series/constantRows';
 import {
   buildNewProfileValues,
   buildProfileSchema,
+  followLeafCount,
   getRolePreset,
   PROFILE_ROLES,
   PROFILE_SCOPES,
@@ -24,6 +25,7 @@ import type { Profile, ProfileRole } from '@/types/records';
 import { type FormulaEnvironment, FormulaField } from './FormulaField';
 import { FormulaHelp } from './FormulaHelp';
 import { ProfileCutFields } from './ProfileCutFields';
+import { ProfileSummary } from './ProfileSummary';
 import { RuleSheet } from './RuleSheet';
 import { ScopeFields } from './ScopeFields';
 
@@ -64,6 +66,14 @@ export function ProfileSheet({
     form.reset({ ...form.getValues(), ...preset, role: newRole }, { keepDefaultValues: true });
   }
 
+  function changeRepetition(after: ScopedRule): void {
+    if (role.value === 'sash' || role.value === 'bead') {
+      const change = { before: repetition.value, after };
+      form.setValue('qty_formula', followLeafCount(form.getValues('qty_formula'), 2, change));
+    }
+    repetition.onChange(after);
+  }
+
   function submitAndClose(fields: ProfileFields): void {
     onSubmit(fields);
     onClose();
@@ -79,6 +89,7 @@ export function ProfileSheet({
   return (
     <RuleSheet
       title={t('catalog.profile.title', { number: index + 1 })}
+      summary={<ProfileSummary control={control} />}
       hasUnsavedChanges={form.formState.isDirty}
       onSubmit={form.handleSubmit(submitAndClose)}
       onSubmitAndNext={canAddNext ? form.handleSubmit(submitAndStartNext) : undefined}
@@ -111,11 +122,7 @@ export function ProfileSheet({
         value={role.value}
         onChange={changeRole}
       />
-      <ScopeFields
-        scopes={PROFILE_SCOPES}
-        value={repetition.value}
-        onChange={repetition.onChange}
-      />
+      <ScopeFields scopes={PROFILE_SCOPES} value={repetition.value} onChange={changeRepetition} />
       <FormulaField
         {...formulaProps}
         name="formula"

@@ -8,6 +8,8 @@ import { useDiscardConfirmation } from '@/components/ui/useDiscardConfirmation';
 
 type Props = {
   title: string;
+  /** Pinned above the buttons. */
+  summary?: ReactNode;
   hasUnsavedChanges: boolean;
   onSubmit: () => void;
   onSubmitAndNext?: () => void;
@@ -20,6 +22,7 @@ type Props = {
 /** The sheet around the form of a profile or a pane rule. */
 export function RuleSheet({
   title,
+  summary,
   hasUnsavedChanges,
   onSubmit,
   onSubmitAndNext,
@@ -35,23 +38,30 @@ export function RuleSheet({
   }
 
   const footer = (
-    <ButtonRow>
-      {onRemove && (
+    <>
+      {summary}
+      <ButtonRow>
+        {onRemove && (
+          <Button
+            variant="dangerText"
+            icon="trash-outline"
+            label={t('common.actions.remove')}
+            onPress={onRemove}
+          />
+        )}
+        {onSubmitAndNext && (
+          <Button
+            variant="outline"
+            label={t('catalog.rule.addAndNext')}
+            onPress={onSubmitAndNext}
+          />
+        )}
         <Button
-          variant="dangerText"
-          icon="trash-outline"
-          label={t('common.actions.remove')}
-          onPress={onRemove}
+          label={t(onRemove ? 'common.actions.done' : 'common.actions.add')}
+          onPress={onSubmit}
         />
-      )}
-      {onSubmitAndNext && (
-        <Button variant="outline" label={t('catalog.rule.addAndNext')} onPress={onSubmitAndNext} />
-      )}
-      <Button
-        label={t(onRemove ? 'common.actions.done' : 'common.actions.add')}
-        onPress={onSubmit}
-      />
-    </ButtonRow>
+      </ButtonRow>
+    </>
   );
 
   return (

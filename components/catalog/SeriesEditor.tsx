@@ -48,7 +48,7 @@ export function SeriesEditor({ edit, onSaved }: Props) {
   const header = (
     <>
       {edit.draftValues && <Banner tone="info" message={t('catalog.editor.draftRestored')} />}
-      <SeriesFields state={state} />
+      <SeriesFields state={state} isNewSeries={edit.baseUpdatedAt === null} />
     </>
   );
 

@@ -5,14 +5,17 @@ import { Card } from '@/components/ui/Card';
 import { CollapsibleCard } from '@/components/ui/CollapsibleCard';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { listSectionKinds } from '@/domain/opening/seriesCapabilities';
+import { formatOpeningTypes } from '@/domain/series/describeSeries';
 import { HINGE_TYPES, OPENING_TYPES } from '@/domain/series/seriesForm';
 import type { SeriesFormState } from '@/hooks/catalog/useSeriesForm';
 
 import { ChoiceChips } from './ChoiceChips';
 import { ConstantsCard } from './ConstantsCard';
 
+type Props = { state: SeriesFormState; isNewSeries: boolean };
+
 /** Everything in the series editor but its profiles and pane rules. */
-export function SeriesFields({ state }: { state: SeriesFormState }) {
+export function SeriesFields({ state, isNewSeries }: Props) {
   const { t } = useTranslation();
   const { values } = state;
   const { control } = state.form;
@@ -29,6 +32,12 @@ export function SeriesFields({ state }: { state: SeriesFormState }) {
           label={t('catalog.editor.material')}
           placeholder={t('catalog.editor.materialPlaceholder')}
         />
+      </Card>
+      <CollapsibleCard
+        title={t('catalog.editor.uses')}
+        summary={formatOpeningTypes(t, values.opening_types)}
+        hasError={!!(errors.opening_types ?? errors.hinge_types)}
+      >
         <ChoiceChips
           label={t('catalog.editor.openingTypes')}
           error={errors.opening_types?.message}
@@ -48,7 +57,7 @@ export function SeriesFields({ state }: { state: SeriesFormState }) {
             onChange={hingeTypes.onChange}
           />
         )}
-      </Card>
+      </CollapsibleCard>
       <CollapsibleCard
         title={t('catalog.editor.more')}
         summary={[values.manufacturer, values.source_citation].filter(Boolean).join(' · ')}
@@ -68,7 +77,10 @@ export function SeriesFields({ state }: { state: SeriesFormState }) {
         />
         <FormTextField control={control} name="notes" label={t('catalog.editor.notes')} multiline />
       </CollapsibleCard>
-      <ConstantsCard state={state} />
+      <ConstantsCard
+        state={state}
+        isInitiallyExpanded={isNewSeries && values.constants.length > 0}
+      />
     </>
   );
 }

@@ -4,7 +4,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { CollapsibleCard } from '@/components/ui/CollapsibleCard';
-import { Divider } from '@/components/ui/Divider';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Row } from '@/components/ui/Row';
 import { colors } from '@/constants/theme';
@@ -20,22 +19,17 @@ export function SeriesOverview({ series }: { series: Series }) {
   const { t } = useTranslation();
   const canEdit = useCanWrite('series');
   const constantRows = toConstantRows(series.constants);
-  const facts = [
-    { label: t('catalog.editor.source'), text: series.source_citation },
-    { label: t('catalog.editor.notes'), text: series.notes },
-  ].filter((fact) => fact.text !== '');
 
   return (
     <>
       <Card>
         <SeriesSummary series={series} />
-        {facts.length > 0 && <Divider />}
-        {facts.map(({ label, text }) => (
-          <AppText key={label} variant="detail" color={colors.secondaryText}>
-            <AppText variant="label">{label}: </AppText>
-            {text}
+        {series.source_citation !== '' && (
+          <AppText variant="detail" color={colors.secondaryText}>
+            <AppText variant="label">{t('catalog.editor.source')}: </AppText>
+            {series.source_citation}
           </AppText>
-        ))}
+        )}
       </Card>
       {series.source === 'official' && (
         <Banner
@@ -53,6 +47,11 @@ export function SeriesOverview({ series }: { series: Series }) {
           icon="lock-closed-outline"
           message={t('catalog.detail.workshopNote')}
         />
+      )}
+      {series.notes !== '' && (
+        <CollapsibleCard title={t('catalog.editor.notes')} summary={series.notes}>
+          <AppText variant="detail">{series.notes}</AppText>
+        </CollapsibleCard>
       )}
       {constantRows.length > 0 && (
         <CollapsibleCard

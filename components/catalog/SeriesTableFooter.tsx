@@ -39,7 +39,7 @@ export function SeriesTableFooter({ values, onAddPaneRule }: Props) {
         <Banner tone="warning" title={t('catalog.omissions.title')}>
           {omissions.map((omission) => (
             <AppText key={omission} variant="detail" color={colors.warning}>
-              {omission}
+              • {omission}
             </AppText>
           ))}
         </Banner>

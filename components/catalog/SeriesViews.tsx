@@ -55,7 +55,7 @@ export function SeriesViews({ series, view, onViewChange, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  switcher: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  switcher: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
   columns: { flex: 1, flexDirection: 'row' },
   hidden: { display: 'none' },
   secondColumn: { borderLeftWidth: 1, borderLeftColor: colors.border },

@@ -1,8 +1,9 @@
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Row } from '@/components/ui/Row';
@@ -49,17 +50,25 @@ export function TestInputCard({ form: { control, setFocus }, series }: Props) {
           control={control}
           series={series}
           index={index}
-          onRemove={fields.length > 1 ? () => remove(index) : undefined}
+          hasWidth={fields.length > 1}
         />
       ))}
-      {hasMullionProfile(series) && (
-        <Button
-          variant="text"
-          icon="add"
-          label={t('catalog.calculator.addSection')}
-          disabled={fields.length >= FIELD_LIMITS.OpeningData.sections.maxItems}
-          onPress={() => append(BLANK_TEST_SECTION, { shouldFocus: false })}
-        />
+      {(hasMullionProfile(series) || fields.length > 1) && (
+        <ChipRow>
+          <Chip
+            icon="add"
+            label={t('catalog.calculator.addSection')}
+            disabled={fields.length >= FIELD_LIMITS.OpeningData.sections.maxItems}
+            onPress={() => append(BLANK_TEST_SECTION, { shouldFocus: false })}
+          />
+          {fields.length > 1 && (
+            <Chip
+              icon="remove"
+              label={t('catalog.calculator.removeSection')}
+              onPress={() => remove(fields.length - 1)}
+            />
+          )}
+        </ChipRow>
       )}
     </Card>
   );

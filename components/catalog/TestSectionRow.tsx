@@ -4,11 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { Divider } from '@/components/ui/Divider';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Row } from '@/components/ui/Row';
 import { SelectField } from '@/components/ui/SelectField';
-import { colors, spacing } from '@/constants/theme';
 import { hasTransomProfile, listCellTypes } from '@/domain/opening/seriesCapabilities';
 import { formatCellType } from '@/domain/series/describeSeries';
 import type { SampleSeries } from '@/domain/series/sampleOpening';
@@ -18,28 +16,21 @@ type Props = {
   control: Control<TestInput, unknown, TestOutput>;
   series: SampleSeries;
   index: number;
-  /** Absent for the only section, which is as wide as the frame. */
-  onRemove?: () => void;
+  /** False for the only section, which is as wide as the frame. */
+  hasWidth: boolean;
 };
 
-export function TestSectionRow({ control, series, index, onRemove }: Props) {
+export function TestSectionRow({ control, series, index, hasWidth }: Props) {
   const { t } = useTranslation();
   const number = index + 1;
   const { field } = useController({ control, name: `sections.${index}.cell` });
   const cellsByLabel = new Map(
     listCellTypes(series).map((cell) => [formatCellType(t, cell), cell]),
   );
-  const hasTopLight = hasTransomProfile(series);
-  const numberProps = {
-    control,
-    unit: t('common.mm'),
-    keyboardType: 'number-pad',
-    style: layoutStyles.fill,
-  } as const;
   return (
     <>
       <Divider />
-      <Row style={styles.kindRow}>
+      <Row isTopAligned>
         <SelectField
           label={t('catalog.calculator.section', { number })}
           options={[...cellsByLabel.keys()].map((label) => ({ value: label, label }))}
@@ -47,39 +38,31 @@ export function TestSectionRow({ control, series, index, onRemove }: Props) {
           onChange={(label) => field.onChange(cellsByLabel.get(label))}
           style={layoutStyles.fill}
         />
-        {onRemove && (
-          <IconButton
-            icon="trash-outline"
-            color={colors.secondaryText}
-            label={t('catalog.calculator.removeSection', { number })}
-            onPress={onRemove}
+        {hasWidth && (
+          <FormTextField
+            control={control}
+            name={`sections.${index}.width_mm`}
+            label={t('catalog.calculator.sectionWidth', { number })}
+            placeholder={t('catalog.calculator.equalWidth')}
+            keyboardType="number-pad"
+            style={styles.width}
           />
         )}
       </Row>
-      {(onRemove ?? hasTopLight) && (
-        <Row isTopAligned gap={spacing.md}>
-          {onRemove && (
-            <FormTextField
-              {...numberProps}
-              name={`sections.${index}.width_mm`}
-              label={t('catalog.calculator.sectionWidth', { number })}
-              placeholder={t('catalog.calculator.equalWidth')}
-            />
-          )}
-          {hasTopLight && (
-            <FormTextField
-              {...numberProps}
-              name={`sections.${index}.top_light_height_mm`}
-              label={t('catalog.calculator.topLight', { number })}
-              placeholder={t('catalog.calculator.noTopLight')}
-            />
-          )}
-        </Row>
+      {hasTransomProfile(series) && (
+        <FormTextField
+          control={control}
+          name={`sections.${index}.top_light_height_mm`}
+          label={t('catalog.calculator.topLight', { number })}
+          placeholder={t('catalog.calculator.noTopLight')}
+          unit={t('common.mm')}
+          keyboardType="number-pad"
+        />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  kindRow: { alignItems: 'flex-end' },
+  width: { width: 100 },
 });

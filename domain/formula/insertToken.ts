@@ -13,7 +13,7 @@ export function insertToken(
   const after = formula.slice(selection.end);
   if (BINARY_OPERATOR_PATTERN.test(token)) {
     const head = `${before.trimEnd()} ${token} `.trimStart();
-    return { formula: head + after.trimStart(), cursorIndex: head.length };
+    return { formula: head + after, cursorIndex: head.length };
   }
   const head = joinWords(before, token);
   return { formula: joinWords(head, after), cursorIndex: head.length };

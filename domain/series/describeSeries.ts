@@ -6,12 +6,16 @@ import {
   type CellType,
   listSectionKinds,
 } from '@/domain/opening/seriesCapabilities';
-import type { Series } from '@/types/records';
+import type { OpeningType, Series } from '@/types/records';
 
 /** "Aluminium · Window, Composite" */
 export function describeSeries(t: TFunction, series: Series): string {
-  const types = series.opening_types.map((type) => t(`common.openingType.${type}`));
-  return [formatMaterial(t, series.material), types.join(', ')].filter(Boolean).join(' · ');
+  const types = formatOpeningTypes(t, series.opening_types);
+  return [formatMaterial(t, series.material), types].filter(Boolean).join(' · ');
+}
+
+export function formatOpeningTypes(t: TFunction, types: readonly OpeningType[]): string {
+  return types.map((type) => t(`common.openingType.${type}`)).join(', ');
 }
 
 /** "Fixed, Hinged, Top light" */

@@ -34,6 +34,6 @@ it('points out a sash that uses W in a series with a mullion', () => {
 it('points out the missing mullion and glass of a frame alone', () => {
   expect(listOmissions(t, buildSeries())).toEqual([
     'There is no mullion, so it cannot build a composite.',
-    'There is no glass size, so the glass list will give none.',
+    'There is no glass size, so its panes will have no size on the glass list.',
   ]);
 });

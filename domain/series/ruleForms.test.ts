@@ -1,6 +1,6 @@
 import { buildProfile } from '@/test/factories';
 
-import { buildNewPaneRuleValues, getRolePreset } from './ruleForms';
+import { buildNewPaneRuleValues, followLeafCount, getRolePreset } from './ruleForms';
 
 const slidingSash = buildProfile({ role: 'sash', scope: 'sliding', leaf_count: 3 });
 
@@ -23,4 +23,12 @@ it('presets a bead to the section of the last sash', () => {
 
 it('presets one pane per leaf', () => {
   expect(buildNewPaneRuleValues([slidingSash]).qty_formula).toBe('3');
+});
+
+it.each([
+  ['2', '4'],
+  ['3', '3'],
+])('turns a quantity of %s for one leaf into %s for two', (quantity, expected) => {
+  const [before, after] = [1, 2].map((leaf_count) => ({ scope: 'hinged', leaf_count }));
+  expect(followLeafCount(quantity, 2, { before, after })).toBe(expected);
 });

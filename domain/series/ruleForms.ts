@@ -49,11 +49,17 @@ export function getRolePreset(role: ProfileRole, profiles: readonly Profile[]): 
       return { ...mitredPair, repetition: buildScopedRule('opening') };
     case 'sash': {
       const lastSashRule = findLastCellRule(profiles.filter(({ scope }) => scope !== 'fixed'));
-      return { ...mitredPair, repetition: lastSashRule ?? buildScopedRule('hinged') };
+      const repetition = lastSashRule ?? buildScopedRule('hinged');
+      return { ...mitredPair, qty_formula: getLeafQuantity(2, repetition), repetition };
     }
     case 'bead': {
       const repetition = lastCellRule ?? buildScopedRule('fixed');
-      return { ...squareCut, qty_formula: '2', side: 'internal', repetition };
+      return {
+        ...squareCut,
+        qty_formula: getLeafQuantity(2, repetition),
+        side: 'internal',
+        repetition,
+      };
     }
     case 'mullion':
       return { ...squareCut, repetition: buildScopedRule('section_boundary') };
@@ -111,7 +117,7 @@ export function buildProfileSchema(t: TFunction, constantNames: readonly string[
 /** One pane per leaf, for the kind of section that was entered last. */
 export function buildNewPaneRuleValues(profiles: readonly Profile[]): PaneRuleFormValues {
   const repetition = findLastCellRule(profiles) ?? buildScopedRule('section');
-  const qty_formula = String(repetition.leaf_count ?? 1);
+  const qty_formula = getLeafQuantity(1, repetition);
   return { repetition, qty_formula, width_formula: '', height_formula: '' };
 }
 
@@ -135,6 +141,20 @@ export function buildPaneRuleSchema(t: TFunction, constantNames: readonly string
     .superRefine(refineFormula(t, constantNames, 'height_formula', validateLength))
     .superRefine(refineFormula(t, constantNames, 'qty_formula', validateQuantity))
     .transform(({ repetition, ...formulas }): PaneRule => ({ ...formulas, ...repetition }));
+}
+
+/** Gives the quantity for the rule `after`. It changes only if it was `countPerLeaf` per leaf. */
+export function followLeafCount(
+  quantity: string,
+  countPerLeaf: number,
+  { before, after }: { before: ScopedRule; after: ScopedRule },
+): string {
+  const isPerLeaf = quantity === getLeafQuantity(countPerLeaf, before);
+  return isPerLeaf ? getLeafQuantity(countPerLeaf, after) : quantity;
+}
+
+function getLeafQuantity(countPerLeaf: number, rule: ScopedRule): string {
+  return String(countPerLeaf * (rule.leaf_count ?? 1));
 }
 
 function refineFormula<Field extends string>(

@@ -47,7 +47,7 @@ it('rejects two constants that differ only in case', () => {
 
 it('rejects a constant whose value is not a number', () => {
   const constants = [{ name: 'GAP', value: '1.200,5' }];
-  expect(listMessages({ constants })).toEqual(['Enter a number, such as 3.5']);
+  expect(listMessages({ constants })).toEqual(['Enter a number']);
 });
 
 it('rejects a formula whose constant was removed', () => {

@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
@@ -19,3 +20,11 @@ jest.requireActual('react-native-reanimated').setUpTests();
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// React Query's five-minute garbage collection timers would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});

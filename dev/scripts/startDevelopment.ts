@@ -43,7 +43,7 @@ async function checkPorts(): Promise<void> {
 }
 
 function printAddresses(): void {
-  console.log(`\nAPI       http://localhost:${API_PORT} (reference at /docs)`);
+  console.log(`\nAPI       http://localhost:${API_PORT}`);
   console.log(`Preview   http://localhost:${EXPO_PORT}`);
   console.log('Mail      printed in this terminal');
   for (const [role, { email, password }] of Object.entries(DEMO_LOGINS))

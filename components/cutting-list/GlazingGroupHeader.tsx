@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
-import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Row } from '@/components/ui/Row';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import {
@@ -12,6 +11,7 @@ import {
 } from '@/domain/material-lists/buildGlassList';
 
 import { ColumnHeading } from './ColumnHeading';
+import { RowTitleHeading } from './RowTitle';
 import { tableStyles } from './tableStyles';
 
 export function GlazingGroupHeader({ group }: { group: GlazingGroup }) {
@@ -23,7 +23,7 @@ export function GlazingGroupHeader({ group }: { group: GlazingGroup }) {
         trailing={<Badge label={t('cuttingList.paneCount', { count: countPanes(group.rows) })} />}
       />
       <Row>
-        <ColumnHeading label={t('cuttingList.columns.pane')} style={layoutStyles.fill} />
+        <RowTitleHeading label={t('documents.columns.pane')} />
         <ColumnHeading label={t('cuttingList.columns.paneSize')} />
         <ColumnHeading label={t('documents.columns.qty')} style={tableStyles.qtyColumn} />
       </Row>

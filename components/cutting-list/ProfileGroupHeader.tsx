@@ -10,6 +10,7 @@ import { formatRoles, type ProfileGroup } from '@/domain/material-lists/buildCut
 import { formatColor } from '@/domain/variant/variantColor';
 
 import { ColumnHeading } from './ColumnHeading';
+import { RowTitleHeading } from './RowTitle';
 import { tableStyles } from './tableStyles';
 
 export function ProfileGroupHeader({ group }: { group: ProfileGroup }) {
@@ -35,7 +36,7 @@ export function ProfileGroupHeader({ group }: { group: ProfileGroup }) {
         )}
       </Row>
       <Row>
-        <ColumnHeading label={t('cuttingList.columns.piece')} style={layoutStyles.fill} />
+        <RowTitleHeading label={t('documents.columns.piece')} />
         <ColumnHeading label={t('common.mm')} />
         <View style={tableStyles.angleColumn}>
           <ColumnHeading label={t('cuttingList.columns.angle')} />

@@ -1,3 +1,4 @@
+import { SyncBadge } from '@/components/sync/SyncBadge';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { formatOpeningTitle } from '@/domain/opening/formatOpening';
 import type { Opening } from '@/types/records';
@@ -11,6 +12,7 @@ export function OpeningScreenHeader({ opening, screenName, onBack }: Props) {
       title={opening ? formatOpeningTitle(opening) : screenName}
       subtitle={opening && screenName}
       onBack={onBack}
+      trailing={<SyncBadge />}
     />
   );
 }

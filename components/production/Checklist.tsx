@@ -42,9 +42,11 @@ export function Checklist({ item, onOpenDrawing }: Props) {
                 />
               </View>
             </View>
-            <Footer>
-              <StageActions stage={progress.stage} onChange={setStage} />
-            </Footer>
+            {progress.piece_count > 0 && (
+              <Footer>
+                <StageActions stage={progress.stage} onChange={setStage} />
+              </Footer>
+            )}
           </>
         );
       }}

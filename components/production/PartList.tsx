@@ -68,7 +68,7 @@ export function PartList({ opening, checkedUnitKeys, header }: Props) {
           icon="alert-circle-outline"
           tone="warning"
           title={t('production.checklist.noPartsTitle')}
-          message={[...errors, t('production.checklist.noPartsMessage')].join('\n')}
+          message={[...errors, t('production.checklist.noPartsMessage')].join('\n\n')}
         />
       }
     />

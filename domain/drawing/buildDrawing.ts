@@ -23,6 +23,7 @@ export type DrawingOptions = { size: Size; trianglePointsTo: TriangleConvention 
 type Chains = { horizontal: DimensionChain[]; vertical: DimensionChain[] };
 
 const PADDING = 2;
+const MAX_LAYOUT_SIZE = { width: 520, height: 360 };
 const FRAME_TO_DIMENSION_GAP = 4;
 
 /** Builds the elevation alone, without text. */
@@ -42,7 +43,7 @@ export function buildDrawing(opening: DrawableOpening, options: DrawingOptions):
   const { size, trianglePointsTo } = options;
   if (!isDrawable(opening)) return createEmptyDrawing(size);
   const chains = listChains(opening);
-  const scale = chooseScale(opening, chains, size);
+  const scale = chooseScale(opening, chains, getLayoutSize(size));
   const { frame, shapes, panes } = buildElevation({ opening, trianglePointsTo }, scale);
 
   const markers = buildPaneMarkers(panes);
@@ -88,6 +89,13 @@ function listChains(opening: DrawableOpening): Chains {
     horizontal: appendOverall(sectionChains, width_mm),
     vertical: appendOverall(topLightChains, height_mm),
   };
+}
+
+/** A large drawing is laid out smaller and scaled up, so that its text stays in proportion. */
+function getLayoutSize({ width, height }: Size): Size {
+  const ratio = Math.min(width / MAX_LAYOUT_SIZE.width, height / MAX_LAYOUT_SIZE.height);
+  const magnification = Math.max(1, ratio);
+  return { width: width / magnification, height: height / magnification };
 }
 
 function getScaleToFit(opening: DrawableOpening, width: number, height: number): number {

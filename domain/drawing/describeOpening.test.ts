@@ -31,6 +31,13 @@ describe('describeHand', () => {
     expect(describeHand(t, buildOpening({ hinge: 'left', sections }))).toBe(expected);
   });
 
+  test('describes sections that open alike once', () => {
+    const sections = [buildHinged(), buildSection(), buildHinged()];
+    expect(describeHand(t, buildOpening({ hinge: 'left', sections }))).toBe(
+      'Sections 1, 3: hinges left, opens in; seen from inside; internal mounting',
+    );
+  });
+
   test('says when the hinge side is missing', () => {
     const opening = buildOpening({
       sections: [buildHinged()],

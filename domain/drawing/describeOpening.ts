@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { getFrameSize } from '@/domain/opening/getFrameSize';
 import type { Opening } from '@/types/records';
+import { groupBy } from '@/utils/groupBy';
 
 import {
   type DrawableOpening,
@@ -28,13 +29,21 @@ export function describeHand(
   opening: DrawableOpening & Pick<Opening, 'mount_side'>,
 ): string {
   const hasSeveralSections = opening.sections.length > 1;
-  const hands = opening.sections.flatMap((section, index) => {
-    if (section.kind !== 'hinged' || opening.type === 'blind') return [];
-    const description = describeHinging(t, opening, section);
-    return hasSeveralSections
-      ? t('drawing.section', { number: index + 1, description })
-      : description;
-  });
+  const hingedSections = opening.sections.flatMap((section, index) =>
+    section.kind === 'hinged' && opening.type !== 'blind'
+      ? { number: index + 1, description: describeHinging(t, opening, section) }
+      : [],
+  );
+  const hands = [...groupBy(hingedSections, (section) => section.description)].map(
+    ([description, sections]) =>
+      hasSeveralSections
+        ? prefixSectionNumbers(
+            t,
+            sections.map(({ number }) => number),
+            description,
+          )
+        : description,
+  );
   const view = t(`drawing.view.${opening.view_side}`);
   const handsAndView = [...hands, view].join(hasSeveralSections ? '; ' : ', ');
   return capitalize(`${handsAndView}; ${t(`drawing.mounting.${opening.mount_side}`)}`);
@@ -52,10 +61,14 @@ export function describeDrawing(t: TFunction, opening: DrawableOpening): string 
   const sections = (opening.type === 'blind' ? [] : opening.sections).map((section, index) => {
     const description = describeSection(t, opening, section);
     return opening.sections.length > 1
-      ? t('drawing.section', { number: index + 1, description })
+      ? prefixSectionNumbers(t, [index + 1], description)
       : description;
   });
   return [overview, ...sections].map((sentence) => `${capitalize(sentence)}.`).join(' ');
+}
+
+function prefixSectionNumbers(t: TFunction, numbers: number[], description: string): string {
+  return t('drawing.section', { count: numbers.length, numbers: numbers.join(', '), description });
 }
 
 function describeSection(t: TFunction, opening: DrawableOpening, section: DrawableSection): string {

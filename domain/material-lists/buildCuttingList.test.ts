@@ -46,3 +46,19 @@ test("joins the same code across one manufacturer's series", () => {
   );
   expect(buildCuttingList(items)).toMatchObject([{ supplierName: 'SODAL' }]);
 });
+
+test("keeps one supplier's profiles together", () => {
+  const cut_pieces = [
+    buildCutPiece({ code: 'F', role: 'frame' }),
+    buildCutPiece({ code: 'B', role: 'bead' }),
+  ];
+  const items = ['Aluar', 'SODAL'].map((series_manufacturer) =>
+    buildItem({ series_manufacturer, cut_pieces }),
+  );
+  expect(buildCuttingList(items).map((group) => group.supplierName)).toEqual([
+    'Aluar',
+    'Aluar',
+    'SODAL',
+    'SODAL',
+  ]);
+});

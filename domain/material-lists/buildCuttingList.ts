@@ -19,7 +19,7 @@ export type ProfileGroup = {
 
 const ROLE_ORDER: ProfileRole[] = ['frame', 'sash', 'mullion', 'transom', 'bead', 'other'];
 
-/** Groups the pieces by profile, in the order of assembly: frames first and beads last. */
+/** Groups the pieces by profile. Each supplier's profiles are together, from frames to beads. */
 export function buildCuttingList(openings: readonly OpeningWithVariant[]): ProfileGroup[] {
   const rows = openings.flatMap(({ opening, variant }) =>
     opening.cut_pieces.map((piece) => ({ opening, variant, piece })),
@@ -27,8 +27,8 @@ export function buildCuttingList(openings: readonly OpeningWithVariant[]): Profi
   const rowsInRoleOrder = ROLE_ORDER.flatMap((role) =>
     rows.filter(({ piece }) => piece.role === role),
   );
-  return [...groupBy(rowsInRoleOrder, getGroupKey)].map(([key, groupRows]) => {
-    const { opening, variant, piece } = groupRows[0]!;
+  const groups = [...groupBy(rowsInRoleOrder, getGroupKey)].map(([key, groupRows]) => {
+    const { opening, variant, piece } = groupRows[0];
     return {
       key,
       code: piece.code,
@@ -38,6 +38,7 @@ export function buildCuttingList(openings: readonly OpeningWithVariant[]): Profi
       rows: groupRows.sort((first, second) => second.piece.length_mm - first.piece.length_mm),
     };
   });
+  return [...groupBy(groups, (group) => group.supplierName).values()].flat();
 }
 
 function getGroupKey({ opening, variant, piece }: PieceRow): string {

@@ -18,7 +18,7 @@ export function buildGlassList(openings: readonly Opening[]): GlazingGroup[] {
     JSON.stringify([isFabric(opening), opening.glazing]),
   );
   return [...groups].map(([key, rows]) => {
-    const { opening } = rows[0]!;
+    const { opening } = rows[0];
     return { key, glazing: opening.glazing, isFabric: isFabric(opening), rows };
   });
 }

@@ -1,10 +1,9 @@
 import type { UseMutateFunction } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
-import { useShowToast } from '@/contexts/ToastContext';
 import type { PieceUnit } from '@/domain/production/pieceChecks';
 import { useDatabaseMutation } from '@/hooks/database/useDatabaseMutation';
+import { useShowSaveError } from '@/hooks/useShowSaveError';
 import { setOpeningStage, setPiecesChecked } from '@/services/database/repositories/production';
 import type { HapticFeedback } from '@/services/device/deviceServices';
 import type { Opening, OpeningStage } from '@/types/records';
@@ -13,14 +12,13 @@ type CheckChange = { units: readonly PieceUnit[]; checked: boolean };
 
 /** An operator may not be looking at the screen, so both outcomes are also felt. */
 function useFeedbackCallbacks(successFeedback: HapticFeedback) {
-  const { t } = useTranslation();
   const { haptics } = useDeviceServices();
-  const showToast = useShowToast();
+  const showSaveError = useShowSaveError();
   return {
     onSuccess: () => haptics.trigger(successFeedback),
     onError: () => {
       haptics.trigger('error');
-      showToast({ message: t('common.states.saveFailed'), isError: true });
+      showSaveError();
     },
   };
 }

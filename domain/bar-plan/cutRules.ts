@@ -22,6 +22,11 @@ export function getOffcutLength(stock_mm: number, cuts: Cut[], kerf_mm: number):
   );
 }
 
+/** Gives the length that the blade turns into chips. */
+export function getSawLoss(stock_mm: number, cuts: Cut[], kerf_mm: number): number {
+  return getOffcutLength(stock_mm, cuts, 0) - getOffcutLength(stock_mm, cuts, kerf_mm);
+}
+
 /** Gives the length that is certain to remain: the offcut less the end trim and mitre reserves. */
 export function getUsableOffcutLength(
   stock_mm: number,

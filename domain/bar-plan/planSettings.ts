@@ -1,0 +1,41 @@
+import type { BarPlan, PlanGroup } from '@/types/records';
+
+import type { SawSettings } from './cutRules';
+import { getGroupKey } from './planGroups';
+import { sortNewestFirst } from './planViews';
+
+export type PlanSettings = SawSettings & {
+  /** The stock length of all groups, or null for each profile's own. */
+  stock_length_mm: number | null;
+  /** Overrides `stock_length_mm`, by group key. */
+  groupStockLengths: Record<string, number>;
+  usesOffcuts: boolean;
+};
+
+export function getStockLength(settings: PlanSettings, group: PlanGroup): number {
+  return (
+    settings.groupStockLengths[getGroupKey(group)] ??
+    settings.stock_length_mm ??
+    group.stock_length_mm
+  );
+}
+
+/** Gives the settings that `plans` were made with, or the defaults if there are none. */
+export function getSavedSettings(plans: readonly BarPlan[], defaultKerfMm: number): PlanSettings {
+  const newestFirst = sortNewestFirst(plans);
+  const stockLengths = new Set(plans.map((plan) => plan.stock_length_mm));
+  const overriddenPlans = newestFirst.filter(
+    (plan) => plan.stock_length_mm !== plan.group.stock_length_mm,
+  );
+  const sharedLength = stockLengths.size === 1 ? overriddenPlans[0]?.stock_length_mm : undefined;
+  const groupEntries = overriddenPlans
+    .reverse()
+    .map((plan) => [getGroupKey(plan.group), plan.stock_length_mm]);
+  return {
+    kerf_mm: newestFirst[0]?.kerf_mm ?? defaultKerfMm,
+    end_trim_mm: newestFirst[0]?.end_trim_mm ?? 0,
+    stock_length_mm: sharedLength ?? null,
+    groupStockLengths: sharedLength ? {} : Object.fromEntries(groupEntries),
+    usesOffcuts: true,
+  };
+}

@@ -1,0 +1,78 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildClient, buildOpening, buildProject, buildVariant } from '@/test/factories';
+import { renderApp } from '@/test/renderApp';
+import { fillField, pressButton } from '@/test/formActions';
+
+const client = buildClient();
+const project = buildProject({ client_id: client.id });
+const standard = buildVariant({ project_id: project.id });
+const street = buildVariant({ project_id: project.id, name: 'Street side', color: 'black' });
+const opening = buildOpening({ project_id: project.id, variant_id: standard.id });
+const usedRecords = [
+  ['variant', street],
+  ['opening', opening],
+];
+
+function renderVariants(extraRecords = [], role = 'surveyor') {
+  return renderApp({
+    role,
+    records: [['client', client], ['project', project], ['variant', standard], ...extraRecords],
+    route: ['Project', { projectId: project.id, screen: 'Variants' }],
+  });
+}
+
+test('adds a variant from a swatch, named after its colour', async () => {
+  const { store } = await renderVariants();
+  await pressButton('Add variant');
+  fireEvent.press(screen.getByRole('radio', { name: 'Anthracite' }));
+  await pressButton('Save');
+  await screen.findByRole('button', { name: /Anthracite/ });
+
+  expect(await store.list('variant')).toContainEqual(
+    expect.objectContaining({ name: 'Anthracite', color: 'anthracite' }),
+  );
+});
+
+test("selects the swatch when a preset's name is typed", async () => {
+  await renderVariants();
+  await pressButton('Add variant');
+  await fillField('Colour', 'OAK');
+
+  expect(screen.getByRole('radio', { name: 'Oak' })).toBeChecked();
+});
+
+test('warns that a new colour applies to the openings of the variant', async () => {
+  await renderVariants(usedRecords);
+  await pressButton(/White · 1 opening/);
+  await fillField('Colour', 'RAL 5010');
+
+  expect(await screen.findByText(/^This changes the colour of 1 opening/)).toBeVisible();
+});
+
+test.each([
+  ['the last variant', [], /^A project needs at least one variant/],
+  ['a variant in use', usedRecords, /^A variant that openings use/],
+])('cannot remove %s', async (_description, records, explanation) => {
+  await renderVariants(records);
+  await pressButton(/Standard/);
+
+  expect(screen.getByRole('button', { name: 'Remove variant' })).toBeDisabled();
+  expect(screen.getByText(explanation)).toBeVisible();
+});
+
+test('restores a removed variant with Undo', async () => {
+  await renderVariants(usedRecords);
+  await pressButton(/Street side/);
+  await pressButton('Remove variant');
+  await pressButton('Undo');
+
+  expect(await screen.findByText('Street side')).toBeVisible();
+});
+
+test('is read-only for the workshop role', async () => {
+  await renderVariants([], 'workshop');
+
+  expect(await screen.findByText('Standard')).toBeVisible();
+  expect(screen.queryByRole('button', { name: /Standard|Add variant/ })).toBeNull();
+});

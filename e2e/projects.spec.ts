@@ -1,6 +1,6 @@
 import { chooseProjectAction } from './support/accountActions';
-import { getButton, getField } from './support/locators';
 import { expect, test } from './support/fixtures';
+import { getButton, getField } from './support/locators';
 import { getVisibleText, openProject, openTab, signIn } from './support/navigation';
 
 const windowSeed = { series: 'Generic aluminium composite', width_mm: 1200, height_mm: 1400 };

@@ -1,6 +1,6 @@
 import { generateInvite, joinCompany } from './support/accountActions';
-import { confirmDialog, getButton, getField } from './support/locators';
 import { expect, test } from './support/fixtures';
+import { confirmDialog, getButton, getField } from './support/locators';
 import { waitForMail } from './support/mail';
 import { getVisibleText, openTab, signIn } from './support/navigation';
 import { buildLogin } from './support/testCompany';

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { FAKE_PASSWORD } from '@/test/fakeServer/fakeAccounts';
 import { buildNetworkError, FakeApiError } from '@/test/fakeServer/fakeHttp';
-import { renderApp, renderAppAtStart } from '@/test/renderApp';
 import { fillField, pressButton } from '@/test/formActions';
+import { renderApp, renderAppAtStart } from '@/test/renderApp';
 
 async function submitSignIn(email, password) {
   await fillField('E-mail', email);

@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildClient, buildProject, buildVariant } from '@/test/factories';
-import { renderApp } from '@/test/renderApp';
 import { fillField, pressButton, pressModalButton } from '@/test/formActions';
+import { renderApp } from '@/test/renderApp';
 
 const client = buildClient({ name: 'Harbour Hotel', phone: '+44 (0)20 7946-0000' });
 const project = buildProject({ client_id: client.id });
@@ -95,4 +95,14 @@ test('keeps the typed text when a pull changes and deletes the project', async (
   await syncNow();
 
   expect(screen.getByLabelText('Project name')).toHaveDisplayValue('Typed here');
+});
+
+test('shows "Not allowed" when the role changed while the form was open', async () => {
+  const { server, syncNow, getSession } = await renderApp({ records, route: editRoute });
+  await fillField('Project name', 'Annex');
+  server.accounts.saveMember({ user_id: getSession().member.user_id, role: 'workshop' });
+  await syncNow();
+  await pressButton('Save');
+
+  expect(await screen.findByText('Not allowed')).toBeVisible();
 });

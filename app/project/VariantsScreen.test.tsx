@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildClient, buildOpening, buildProject, buildVariant } from '@/test/factories';
-import { renderApp } from '@/test/renderApp';
 import { fillField, pressButton } from '@/test/formActions';
+import { renderApp } from '@/test/renderApp';
 
 const client = buildClient();
 const project = buildProject({ client_id: client.id });

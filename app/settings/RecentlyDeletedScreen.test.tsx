@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildClient, buildOpening, buildProject } from '@/test/factories';
-import { renderApp } from '@/test/renderApp';
 import { pressButton } from '@/test/formActions';
+import { renderApp } from '@/test/renderApp';
 
 const client = buildClient();
 const project = buildProject({ client_id: client.id });

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SyncBadge } from '@/components/sync/SyncBadge';
@@ -10,13 +11,14 @@ import { spacing } from '@/constants/theme';
 import { useCompany } from '@/hooks/team/useCompany';
 
 export function CompanyHeader() {
+  const { t } = useTranslation();
   const company = useCompany();
   return (
     <HeaderBar>
       <Row gap={spacing.md} style={styles.company}>
         <Logo size={40} />
         <AppText variant="subheading" numberOfLines={2} style={layoutStyles.fill}>
-          {company?.name}
+          {company?.name ?? t('common.appName')}
         </AppText>
       </Row>
       <SyncBadge />

@@ -2,10 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import { buildClient, buildProject } from '@/test/factories';
-import { buildNetworkError } from '@/test/fakeServer/fakeHttp';
-import { renderApp, renderAppAtStart } from '@/test/renderApp';
-import { fillField, pressButton } from '@/test/formActions';
 import { FAKE_PASSWORD } from '@/test/fakeServer/fakeAccounts';
+import { buildNetworkError } from '@/test/fakeServer/fakeHttp';
+import { fillField, pressButton } from '@/test/formActions';
+import { renderApp, renderAppAtStart } from '@/test/renderApp';
 
 const hotel = buildClient({ name: 'Harbour Hotel' });
 const records = [

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getSetting } from '@/services/database/repositories/settings';
 import { FakeApiError } from '@/test/fakeServer/fakeHttp';
-import { renderApp } from '@/test/renderApp';
 import { fillField, pressButton, pressModalButton } from '@/test/formActions';
+import { renderApp } from '@/test/renderApp';
 
 const route = ['Home', { screen: 'Settings' }];
 

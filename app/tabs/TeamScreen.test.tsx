@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildNetworkError, FakeApiError } from '@/test/fakeServer/fakeHttp';
-import { renderApp } from '@/test/renderApp';
 import { pressButton, pressModalButton } from '@/test/formActions';
+import { renderApp } from '@/test/renderApp';
 
 const invite = {
   code: 'ABCD2345',

@@ -1,7 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
+import type { HomeTabProps } from '@/app/navigation/routes';
+import { FirstSyncProgress } from '@/components/sync/FirstSyncProgress';
 import { InviteSheet } from '@/components/team/InviteSheet';
 import { MemberCard } from '@/components/team/MemberCard';
 import { MemberSheet } from '@/components/team/MemberSheet';
@@ -13,19 +15,23 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { TabTitle } from '@/components/ui/TabTitle';
 import { useSession } from '@/contexts/SessionContext';
 import { isLastAdmin } from '@/domain/team/members';
+import { useRefreshInvites } from '@/hooks/team/useInvites';
 import { useMembers } from '@/hooks/team/useMembers';
 import type { Invite } from '@/services/api/teamApi';
 import type { Member } from '@/types/records';
 
 type OpenSheet = { kind: 'member'; member: Member } | { kind: 'invite'; invite?: Invite };
 
-export function TeamScreen() {
+export function TeamScreen({ navigation }: HomeTabProps<'Team'>) {
   const { t } = useTranslation();
   const { user_id, role } = useSession().member;
   const isAdmin = role === 'admin';
   const query = useMembers();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = () => setSheet(null);
+  const refreshInvites = useRefreshInvites();
+
+  useEffect(() => navigation.addListener('focus', refreshInvites), [navigation, refreshInvites]);
 
   const header = (
     <TabTitle title={t('common.tabs.team')}>
@@ -59,6 +65,7 @@ export function TeamScreen() {
               />
             )}
             ListHeaderComponent={header}
+            ListEmptyComponent={FirstSyncProgress}
             ListFooterComponent={footer}
             contentContainerStyle={layoutStyles.narrowContent}
           />

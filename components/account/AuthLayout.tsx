@@ -32,12 +32,12 @@ export function AuthLayout({ title, message, onBack, footer, children }: Props) 
       <View style={[styles.circle, styles.bottomCircle]} />
       <SafeAreaView style={layoutStyles.fill}>
         <FormScrollView contentContainerStyle={styles.content}>
+          {onBack && (
+            <View style={styles.backButton}>
+              <IconButton icon="chevron-back" label={t('common.actions.back')} onPress={onBack} />
+            </View>
+          )}
           <View style={styles.header}>
-            {onBack && (
-              <View style={styles.backButton}>
-                <IconButton icon="chevron-back" label={t('common.actions.back')} onPress={onBack} />
-              </View>
-            )}
             <Logo size={onBack ? 48 : 80} />
             <AppText variant={onBack ? 'title' : 'display'} role="heading" isCentered>
               {title}
@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
   bottomCircle: { width: 220, height: 220, bottom: -70, left: -40 },
   content: { maxWidth: 460, justifyContent: 'center', gap: spacing.lg },
   header: { alignItems: 'center', gap: 6 },
-  backButton: { position: 'absolute', top: 0, left: -spacing.sm },
+  backButton: { position: 'absolute', top: spacing.sm, left: spacing.xs, zIndex: 1 },
   card: { padding: spacing.lg, borderRadius: radii.sheet },
 });

@@ -34,7 +34,7 @@ export function ClientFields({ isNewClient, onSelect }: Props) {
         keyboardType="phone-pad"
         returnKeyType="next"
         submitBehavior="submit"
-        onSubmitEditing={() => setFocus('client.notes')}
+        onSubmitEditing={() => setFocus('name')}
       />
       <FormTextField
         control={control}

@@ -30,7 +30,7 @@ export function ClientSummary({ client: { name, phone, notes }, onEdit }: Props)
               />
             )}
             <IconButton
-              icon="pencil-outline"
+              icon="create-outline"
               tone="brand"
               label={t('projects.client.edit')}
               onPress={onEdit}

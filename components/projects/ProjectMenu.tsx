@@ -26,7 +26,7 @@ export function ProjectMenu({ title, client, onEdit, onDelete }: Props) {
   }
   if (canEdit) {
     actions.push(
-      { label: t('projects.header.edit'), icon: 'pencil-outline', onPress: onEdit },
+      { label: t('projects.header.edit'), icon: 'create-outline', onPress: onEdit },
       {
         label: t('projects.header.delete'),
         detail: t('projects.header.deleteDetail'),

@@ -3,16 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
-import { ListRow } from '@/components/ui/ListRow';
+import { IconDisc } from '@/components/ui/IconDisc';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { colors, spacing } from '@/constants/theme';
 import { useInvites } from '@/hooks/team/useInvites';
 import { formatApiError } from '@/services/api/formatApiError';
 import type { Invite } from '@/services/api/teamApi';
 
-import { RoleBadge } from './RoleBadge';
+import { TeamCard } from './TeamCard';
 
 export function OpenInvites({ onOpen }: { onOpen: (invite: Invite) => void }) {
   const { t } = useTranslation();
@@ -33,20 +32,25 @@ export function OpenInvites({ onOpen }: { onOpen: (invite: Invite) => void }) {
           {t('team.invite.none')}
         </AppText>
       )}
-      {!!invites?.length && (
-        <RowGroup>
-          {invites.map((invite) => (
-            <ListRow
-              key={invite.code}
-              icon={invite.email ? 'mail-outline' : 'key-outline'}
-              title={invite.code}
-              detail={invite.email ?? t('team.invite.terms', { date: new Date(invite.expires_at) })}
-              trailing={<RoleBadge role={invite.role} />}
-              onPress={() => onOpen(invite)}
-            />
-          ))}
-        </RowGroup>
-      )}
+      {invites?.map((invite) => {
+        const terms = t('team.invite.terms', { date: new Date(invite.expires_at) });
+        return (
+          <TeamCard
+            key={invite.code}
+            leading={
+              <IconDisc
+                icon={invite.email ? 'mail-outline' : 'key-outline'}
+                tone="neutral"
+                size={44}
+              />
+            }
+            title={invite.code}
+            role={invite.role}
+            details={invite.email ? [invite.email, terms] : [terms]}
+            onPress={() => onOpen(invite)}
+          />
+        );
+      })}
     </View>
   );
 }

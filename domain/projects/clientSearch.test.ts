@@ -14,6 +14,8 @@ test.each([
   ['hotel harb', ['harbour Hotel']],
   ['600123', ['Zoe Muñoz']],
   ['+34 600-123', ['Zoe Muñoz']],
+  ['zoe 600', []],
+  ['z', ['Zoe Muñoz', 'Ángel Ruiz']],
   ['%', []],
 ])('searching "%s" finds %j', (search, expected) => {
   expect(searchClients(index, search).map((client) => client.name)).toEqual(expected);

@@ -1,23 +1,39 @@
 import type { Client } from '@/types/records';
 import { normalizeSearchText } from '@/utils/normalizeSearchText';
 
-export type ClientSearchIndex = { client: Client; searchText: string }[];
+type IndexEntry = { client: Client; name: string; phoneDigits: string };
 
-/** Normalizes and sorts once, so that each keystroke only compares strings. */
-export function buildClientSearchIndex(clients: readonly Client[]): ClientSearchIndex {
-  return clients
-    .map((client) => {
-      const phoneDigits = client.phone?.replace(/\D/g, '') ?? '';
-      return { client, searchText: `${normalizeSearchText(client.name)}\t${phoneDigits}` };
-    })
-    .sort((first, second) => (first.searchText < second.searchText ? -1 : 1));
+const PHONE_NUMBER_PATTERN = /^[\d\s+()-]+$/;
+
+function extractDigits(text: string): string {
+  return text.replace(/\D/g, '');
 }
 
-/** Returns the clients whose name or phone number contains every word of `search`. */
-export function searchClients(index: ClientSearchIndex, search: string): Client[] {
-  const isPhoneNumber = /^[\d\s+()-]+$/.test(search);
-  const words = normalizeSearchText(search).split(isPhoneNumber ? /\D/ : ' ');
-  return index
-    .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
-    .map(({ client }) => client);
+/** Normalizes and sorts once, so that each keystroke only compares strings. */
+export function buildClientSearchIndex(clients: readonly Client[]): IndexEntry[] {
+  return clients
+    .map((client) => ({
+      client,
+      name: normalizeSearchText(client.name),
+      phoneDigits: extractDigits(client.phone ?? ''),
+    }))
+    .sort((first, second) => (first.name < second.name ? -1 : 1));
+}
+
+/**
+ * Returns the clients whose name starts with `search`, then those whose name contains each of its
+ * words or whose phone number contains it.
+ */
+export function searchClients(index: readonly IndexEntry[], search: string): Client[] {
+  const text = normalizeSearchText(search);
+  const words = text.split(' ');
+  const digits = PHONE_NUMBER_PATTERN.test(text) ? extractDigits(text) : '';
+  const matches = index.filter(
+    ({ name, phoneDigits }) =>
+      words.every((word) => name.includes(word)) || (digits && phoneDigits.includes(digits)),
+  );
+  return [
+    ...matches.filter(({ name }) => name.startsWith(text)),
+    ...matches.filter(({ name }) => !name.startsWith(text)),
+  ].map(({ client }) => client);
 }

@@ -1,6 +1,6 @@
 import { createI18n } from '@/locales/i18n';
 
-import { buildVariantFormSchema } from './variantForm';
+import { buildVariantFormSchema, toVariantFormValues } from './variantForm';
 
 const { t } = createI18n('en');
 
@@ -30,6 +30,11 @@ test('requires a colour', () => {
 
 test('names an unnamed variant after its colour and finish', () => {
   expect(parseVariant({ color: 'black', finish: 'matt' }).data.name).toBe('Black, matt');
+});
+
+test('renames a variant that was named after its previous colour', () => {
+  const values = toVariantFormValues(t, { name: 'Oak', color: 'oak', finish: '' });
+  expect(parseVariant({ ...values, color: 'Black' }).data.name).toBe('Black');
 });
 
 test("rejects another variant's name in any case", () => {

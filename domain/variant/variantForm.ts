@@ -31,7 +31,12 @@ export function buildVariantFormSchema(t: TFunction, otherNames: readonly string
     });
 }
 
+/** A name that only repeats the colour is left blank, so that it follows a change of colour. */
 export function toVariantFormValues(t: TFunction, variant: Variant): VariantFormValues {
   const { name, color, finish } = variant;
-  return { name, finish, color: formatColor(t, { color, finish: '' }) };
+  return {
+    name: name === formatColor(t, variant) ? '' : name,
+    finish,
+    color: formatColor(t, { color, finish: '' }),
+  };
 }

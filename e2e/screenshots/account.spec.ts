@@ -1,7 +1,7 @@
 import { fillSignUpForm, generateInvite } from '../support/accountActions';
-import { getButton, getField } from '../support/locators';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { getButton, getField } from '../support/locators';
 import { getVisibleText, openApp, openTab, signIn, waitUntilSynced } from '../support/navigation';
 import { buildLogin } from '../support/testCompany';
 
@@ -36,6 +36,7 @@ test('team as the admin', async ({ page, company }) => {
   await company.addMember('workshop');
   await company.http.post('/invites', { role: 'workshop', email: 'new.colleague@example.com' });
   await signIn(page, company.admin);
+  await waitUntilSynced(page);
   await openTab(page, 'Team');
   await getButton(page, 'Invite').click();
   await captureScreen(page, 'team-invite-new');

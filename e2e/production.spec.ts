@@ -1,5 +1,6 @@
 import { downloadDocument, printPdfPages } from './support/documents';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { getVisibleText, openProject, signIn } from './support/navigation';
 import { COMPOSITE_SEED, DOOR_SEED } from './support/workshopSeeds';
 
@@ -7,10 +8,6 @@ async function openChecklist(page, login, ref = 'W1') {
   await signIn(page, login);
   await openProject(page, 'Ground floor', 'Production');
   await page.getByRole('button', { name: new RegExp(`^${ref} .* parts cut`) }).click();
-}
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 test('acceptance 7: ticking every piece makes the stage Cut and enables Done', async ({

@@ -2,53 +2,42 @@ import { useTranslation } from 'react-i18next';
 
 import type { MainScreenProps } from '@/app/navigation/routes';
 import { DocumentButtons } from '@/components/documents/DocumentButtons';
-import { OpeningScreenHeader } from '@/components/drawing/OpeningScreenHeader';
+import { OpeningScreenFrame } from '@/components/drawing/OpeningScreenFrame';
 import { OpeningSpecification } from '@/components/drawing/OpeningSpecification';
 import { ZoomableDrawing } from '@/components/drawing/ZoomableDrawing';
 import { AppText } from '@/components/ui/AppText';
 import { Footer } from '@/components/ui/Footer';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { QueryContent } from '@/components/ui/QueryContent';
 import { Row } from '@/components/ui/Row';
-import { Screen } from '@/components/ui/Screen';
 import { colors } from '@/constants/theme';
 import { buildDrawingPdf } from '@/documents/openingDocuments';
-import { useOpeningWithVariant } from '@/hooks/projects/useOpeningsWithVariants';
 
 export function DrawingViewerScreen({ navigation, route }: MainScreenProps<'DrawingViewer'>) {
   const { t } = useTranslation();
-  const query = useOpeningWithVariant(route.params.openingId);
 
   return (
-    <Screen
-      hasFooter
-      header={
-        <OpeningScreenHeader
-          opening={query.data?.opening}
-          screenName={t('drawing.viewer.title')}
-          onBack={navigation.goBack}
-        />
-      }
+    <OpeningScreenFrame
+      openingId={route.params.openingId}
+      screenName={t('drawing.viewer.title')}
+      onBack={navigation.goBack}
     >
-      <QueryContent query={query}>
-        {(item) => (
-          <>
-            <ZoomableDrawing opening={item.opening} />
-            <Footer>
-              <OpeningSpecification item={item} maxHandLines={3} />
-              <Row>
-                <AppText variant="caption" color={colors.secondaryText} style={layoutStyles.fill}>
-                  {t('drawing.viewer.zoomHint')}
-                </AppText>
-                <DocumentButtons
-                  projectId={item.opening.project_id}
-                  buildPdf={(context) => buildDrawingPdf(context, item)}
-                />
-              </Row>
-            </Footer>
-          </>
-        )}
-      </QueryContent>
-    </Screen>
+      {(item) => (
+        <>
+          <ZoomableDrawing opening={item.opening} />
+          <Footer>
+            <OpeningSpecification item={item} maxHandLines={3} />
+            <Row>
+              <AppText variant="caption" color={colors.secondaryText} style={layoutStyles.fill}>
+                {t('drawing.viewer.zoomHint')}
+              </AppText>
+              <DocumentButtons
+                projectId={item.opening.project_id}
+                buildPdf={(context) => buildDrawingPdf(context, item)}
+              />
+            </Row>
+          </Footer>
+        </>
+      )}
+    </OpeningScreenFrame>
   );
 }

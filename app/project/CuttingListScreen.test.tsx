@@ -2,15 +2,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCalculationError } from '@/domain/cut-list/calculationError';
 import { buildProjectSeed } from '@/test/buildProjectSeed';
+import { pressButton } from '@/test/formActions';
 import { renderApp } from '@/test/renderApp';
 
 async function renderCuttingList(openingFields, role = 'admin') {
   const { projectId, records } = buildProjectSeed(openingFields);
   return renderApp({ role, records, route: ['Project', { projectId, screen: 'CuttingList' }] });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('lists each piece under its profile', async () => {

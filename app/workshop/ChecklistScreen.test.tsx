@@ -5,6 +5,7 @@ import { listPieceUnits } from '@/domain/production/pieceChecks';
 import { setPiecesChecked } from '@/services/database/repositories/production';
 import { buildProjectSeed } from '@/test/buildProjectSeed';
 import { buildCutPiece } from '@/test/factories';
+import { pressButton } from '@/test/formActions';
 import { renderApp } from '@/test/renderApp';
 
 async function renderChecklist({ checkedCount = 0, ...openingFields } = {}) {
@@ -23,10 +24,6 @@ async function renderChecklist({ checkedCount = 0, ...openingFields } = {}) {
   );
   await screen.findByText(new RegExp(`^${checkedCount} of \\d parts cut`));
   return { ...app, opening };
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function getSashCheckbox() {

@@ -3,10 +3,12 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { extractText } from 'unpdf';
 
+import { getButton } from './locators';
+
 /** Taps a Print, Share or CSV button, and returns the file that the preview downloads. */
 export async function downloadDocument(page: Page, buttonName: string) {
   const pendingDownload = page.waitForEvent('download');
-  await page.getByRole('button', { name: buttonName, exact: true }).click();
+  await getButton(page, buttonName).click();
   const download = await pendingDownload;
   return {
     fileName: download.suggestedFilename(),

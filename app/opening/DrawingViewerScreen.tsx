@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { MainScreenProps } from '@/app/navigation/routes';
 import { DocumentButtons } from '@/components/documents/DocumentButtons';
@@ -7,7 +8,6 @@ import { OpeningSpecification } from '@/components/drawing/OpeningSpecification'
 import { ZoomableDrawing } from '@/components/drawing/ZoomableDrawing';
 import { AppText } from '@/components/ui/AppText';
 import { Footer } from '@/components/ui/Footer';
-import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Row } from '@/components/ui/Row';
 import { colors } from '@/constants/theme';
 import { buildDrawingPdf } from '@/documents/openingDocuments';
@@ -26,8 +26,8 @@ export function DrawingViewerScreen({ navigation, route }: MainScreenProps<'Draw
           <ZoomableDrawing opening={item.opening} />
           <Footer>
             <OpeningSpecification item={item} maxHandLines={3} />
-            <Row>
-              <AppText variant="caption" color={colors.secondaryText} style={layoutStyles.fill}>
+            <Row isWrapping>
+              <AppText variant="caption" color={colors.secondaryText} style={styles.hint}>
                 {t('drawing.viewer.zoomHint')}
               </AppText>
               <DocumentButtons
@@ -41,3 +41,7 @@ export function DrawingViewerScreen({ navigation, route }: MainScreenProps<'Draw
     </OpeningScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { flexGrow: 1, flexBasis: 110 },
+});

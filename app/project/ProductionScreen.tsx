@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ProjectTabProps } from '@/app/navigation/routes';
@@ -12,6 +13,10 @@ export function ProductionScreen({ navigation, route }: ProjectTabProps<'Product
   const { projectId } = route.params;
   const openingsQuery = useOpeningsWithVariants(projectId);
   const progressQuery = useProjectProgress(projectId);
+  const openChecklist = useCallback(
+    (openingId: string) => navigation.navigate('Checklist', { openingId }),
+    [navigation],
+  );
 
   if (openingsQuery.data?.length === 0) {
     return (
@@ -31,7 +36,7 @@ export function ProductionScreen({ navigation, route }: ProjectTabProps<'Product
             <ProductionBoard
               openings={items.map(({ opening }) => opening)}
               progressById={progressById}
-              onOpenChecklist={(openingId) => navigation.navigate('Checklist', { openingId })}
+              onOpenChecklist={openChecklist}
             />
           )}
         </QueryContent>

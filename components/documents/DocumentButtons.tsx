@@ -40,7 +40,6 @@ export function DocumentButtons({ projectId, buildPdf, buildCsv, documentName, d
       {buildCsv && (
         <Button
           {...getButtonProps('shareCsv', t('documents.actions.csv'))}
-          icon="document-text-outline"
           onPress={() => outputDocument({ action: 'shareCsv', build: buildCsv })}
         />
       )}

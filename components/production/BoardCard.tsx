@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,14 +16,14 @@ import { formatOpeningTitle, formatSize } from '@/domain/opening/formatOpening';
 import { getFrameSize } from '@/domain/opening/getFrameSize';
 import type { BoardItem } from '@/domain/production/groupOpeningsByStage';
 
-type Props = {
-  item: BoardItem;
-  onPress: () => void;
+type Props = BoardItem & {
+  onPress: (openingId: string) => void;
   /** Puts the drawing above the text, for a narrow column. */
   isStacked?: boolean;
 };
 
-export function BoardCard({ item: { opening, progress }, onPress, isStacked }: Props) {
+/** Memoized, since the board stays mounted under the checklist and each check changes one card. */
+export const BoardCard = memo(function BoardCard({ opening, progress, onPress, isStacked }: Props) {
   const { t } = useTranslation();
   const title = formatOpeningTitle(opening);
   const counts = { checked: progress.checked_count, total: progress.piece_count };
@@ -31,7 +32,7 @@ export function BoardCard({ item: { opening, progress }, onPress, isStacked }: P
 
   return (
     <Card
-      onPress={onPress}
+      onPress={() => onPress(opening.id)}
       accessibilityLabel={[title, t(`common.stage.${progress.stage}`), status].join(', ')}
       style={isStacked ? styles.stackedCard : styles.card}
     >
@@ -62,7 +63,7 @@ export function BoardCard({ item: { opening, progress }, onPress, isStacked }: P
       {!isStacked && <Icon name="chevron-forward" color={colors.secondaryText} />}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },

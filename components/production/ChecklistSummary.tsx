@@ -55,7 +55,7 @@ export function ChecklistSummary({ item, progress, onOpenDrawing }: Props) {
       <OpeningSpecification item={item} />
       {!!opening.notes && <AppText variant="detail">{opening.notes}</AppText>}
       <Divider />
-      <Row>
+      <Row isWrapping>
         <AppText variant="label" color={colors.secondaryText} style={styles.sheetLabel}>
           {t('production.checklist.assemblySheet')}
         </AppText>
@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   stackedOverview: { gap: spacing.md },
   status: { gap: spacing.xs },
   spread: { justifyContent: 'space-between' },
-  sheetLabel: { flex: 1, minWidth: 72 },
+  sheetLabel: { flexGrow: 1, flexBasis: 90 },
 });

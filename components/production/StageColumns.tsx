@@ -16,11 +16,10 @@ export function StageColumns({ groups, onOpenChecklist }: StageListProps) {
           <FlatList
             data={group.items}
             keyExtractor={({ opening }) => opening.id}
-            renderItem={({ item }) => (
-              <BoardCard item={item} isStacked onPress={() => onOpenChecklist(item.opening.id)} />
-            )}
+            renderItem={({ item }) => <BoardCard {...item} isStacked onPress={onOpenChecklist} />}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
+            windowSize={7}
             contentContainerStyle={styles.cards}
           />
         </View>

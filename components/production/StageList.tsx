@@ -20,7 +20,7 @@ export function StageList({ groups, onOpenChecklist }: StageListProps) {
       renderSectionHeader={({ section }) => <StageHeading group={section.group} />}
       renderItem={({ item }) => (
         <View style={styles.item}>
-          <BoardCard item={item} onPress={() => onOpenChecklist(item.opening.id)} />
+          <BoardCard {...item} onPress={onOpenChecklist} />
         </View>
       )}
       renderSectionFooter={() => <View style={styles.item} />}
@@ -28,6 +28,7 @@ export function StageList({ groups, onOpenChecklist }: StageListProps) {
       initialNumToRender={16}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      windowSize={7}
       contentContainerStyle={styles.content}
     />
   );

@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import type { AuthScreenProps } from '@/app/navigation/routes';
 import { AuthLayout } from '@/components/account/AuthLayout';
-import { EMAIL_FIELD_PROPS, NEXT_KEY_PROPS } from '@/components/account/fieldProps';
+import { EMAIL_FIELD_PROPS } from '@/components/account/fieldProps';
 import { PasswordField } from '@/components/account/PasswordField';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { NEXT_KEY_PROPS } from '@/components/ui/nextKeyProps';
 import { spacing } from '@/constants/theme';
 import { useAuth } from '@/contexts/AuthContext';
 import { buildSignInSchema } from '@/domain/account/accountSchemas';

@@ -2,15 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { AuthScreenProps } from '@/app/navigation/routes';
 import { AuthLayout } from '@/components/account/AuthLayout';
-import {
-  CODE_FIELD_PROPS,
-  EMAIL_FIELD_PROPS,
-  NEXT_KEY_PROPS,
-} from '@/components/account/fieldProps';
+import { CODE_FIELD_PROPS, EMAIL_FIELD_PROPS } from '@/components/account/fieldProps';
 import { PasswordField } from '@/components/account/PasswordField';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { NEXT_KEY_PROPS } from '@/components/ui/nextKeyProps';
 import { useAuth } from '@/contexts/AuthContext';
 import { buildSignUpSchema } from '@/domain/account/accountSchemas';
 import { useRequestForm } from '@/hooks/account/useRequestForm';

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import type { MainScreenProps } from '@/app/navigation/routes';
-import { NEXT_KEY_PROPS } from '@/components/account/fieldProps';
 import { PasswordField } from '@/components/account/PasswordField';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Footer } from '@/components/ui/Footer';
 import { FormScrollView } from '@/components/ui/FormScrollView';
+import { NEXT_KEY_PROPS } from '@/components/ui/nextKeyProps';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useSession } from '@/contexts/SessionContext';

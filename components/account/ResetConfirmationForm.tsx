@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { NEXT_KEY_PROPS } from '@/components/ui/nextKeyProps';
 import { useAuth } from '@/contexts/AuthContext';
 import { buildPasswordResetSchema } from '@/domain/account/accountSchemas';
 import { useRequestForm } from '@/hooks/account/useRequestForm';
 import { confirmPasswordReset } from '@/services/api/passwordApi';
 
-import { CODE_FIELD_PROPS, NEXT_KEY_PROPS } from './fieldProps';
+import { CODE_FIELD_PROPS } from './fieldProps';
 import { PasswordField } from './PasswordField';
 
 type Props = { email: string; onRequestAgain: () => void };

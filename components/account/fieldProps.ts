@@ -14,9 +14,3 @@ export const CODE_FIELD_PROPS = {
   autoCapitalize: 'characters',
   autoCorrect: false,
 } satisfies Partial<TextFieldProps>;
-
-/** A Next key that keeps the keyboard open. */
-export const NEXT_KEY_PROPS = {
-  returnKeyType: 'next',
-  submitBehavior: 'submit',
-} satisfies Partial<TextFieldProps>;

@@ -2,6 +2,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/FormTextField';
+import { NEXT_KEY_PROPS } from '@/components/ui/nextKeyProps';
 import type { ProjectFormValues } from '@/domain/projects/projectForm';
 import type { Client } from '@/types/records';
 
@@ -22,8 +23,7 @@ export function ClientFields({ isNewClient, onSelect }: Props) {
         hint={isNewClient ? undefined : t('projects.client.editHint')}
         autoCapitalize="words"
         autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
+        {...NEXT_KEY_PROPS}
         onSubmitEditing={() => setFocus('client.phone')}
       />
       {isNewClient && name !== '' && <ClientSuggestions name={name} onSelect={onSelect} />}
@@ -32,8 +32,7 @@ export function ClientFields({ isNewClient, onSelect }: Props) {
         name="client.phone"
         label={t('projects.client.phone')}
         keyboardType="phone-pad"
-        returnKeyType="next"
-        submitBehavior="submit"
+        {...NEXT_KEY_PROPS}
         onSubmitEditing={() => setFocus('name')}
       />
       <FormTextField

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { NEXT_KEY_PROPS } from '@/components/ui/nextKeyProps';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import type { ProjectFormValues } from '@/domain/projects/projectForm';
 
@@ -17,8 +18,7 @@ export function ProjectFields() {
         name="name"
         label={t('projects.form.name')}
         placeholder={t('projects.form.namePlaceholder')}
-        returnKeyType="next"
-        submitBehavior="submit"
+        {...NEXT_KEY_PROPS}
         onSubmitEditing={() => setFocus('site_address')}
       />
       <FormTextField

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { NEXT_KEY_PROPS } from '@/components/ui/nextKeyProps';
 import { parseColor } from '@/domain/variant/parseColor';
 import type { VariantFormValues } from '@/domain/variant/variantForm';
 
@@ -30,8 +31,7 @@ export function VariantFields({ form, openingCount }: Props) {
         hint={t('projects.variant.colorHint')}
         autoCorrect={false}
         selectTextOnFocus
-        returnKeyType="next"
-        submitBehavior="submit"
+        {...NEXT_KEY_PROPS}
         onSubmitEditing={() => setFocus('finish')}
       />
       <FormTextField
@@ -40,8 +40,7 @@ export function VariantFields({ form, openingCount }: Props) {
         label={t('projects.variant.finish')}
         placeholder={t('projects.variant.finishPlaceholder')}
         autoCapitalize="none"
-        returnKeyType="next"
-        submitBehavior="submit"
+        {...NEXT_KEY_PROPS}
         onSubmitEditing={() => setFocus('name')}
       />
       {openingCount > 0 && (dirtyFields.color || dirtyFields.finish) && (

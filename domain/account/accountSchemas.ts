@@ -11,7 +11,7 @@ const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
 export const MIN_PASSWORD_LENGTH = SignupRequest.password.minLength;
 
-export type SignUpMode = 'company' | 'invite';
+type SignUpMode = 'company' | 'invite';
 
 export function buildEmailSchema(t: TFunction) {
   return z.string().trim().toLowerCase().regex(EMAIL_PATTERN, t('account.validation.email'));

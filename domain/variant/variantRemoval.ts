@@ -3,7 +3,7 @@ import type { Variant } from '@/types/records';
 /** A project's variants, and the number of its openings by variant id. */
 export type VariantUsage = { variants: Variant[]; openingCounts: Record<string, number> };
 
-export type RemovalError = 'in_use' | 'last_variant';
+type RemovalError = 'in_use' | 'last_variant';
 
 /** Returns why the variant cannot be removed, or null if it can. */
 export function getRemovalError(usage: VariantUsage, variantId: string): RemovalError | null {

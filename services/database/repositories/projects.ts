@@ -9,7 +9,7 @@ import { normalizeSearchText } from '@/utils/normalizeSearchText';
 
 import { getVariantUsage, removeVariant } from './variants';
 
-export type ProjectEdit = {
+type ProjectEdit = {
   /** The stored records as the form first showed them. Null or empty for new ones. */
   before: { client: Client | null; project: Project | null; variants: Variant[] };
   after: ProjectRecords;

@@ -6,16 +6,23 @@ from uuid import UUID
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from mitreline.auth.models import Login
 from mitreline.auth.tokens import TokenClaims, decode_token
-from mitreline.database import begin_transaction
+from mitreline.database import get_engine
 from mitreline.errors import ApiError
 from mitreline.team.models import Member
 from mitreline.team.schemas import Role
 
 _bearer_scheme = HTTPBearer(auto_error=False)
+
+# Built once and run outside a transaction, since it precedes every request and WebSocket signal.
+_MEMBER_QUERY = (
+    select(Member.role, Member.email)
+    .join(Login, Login.user_id == Member.id)
+    .where(Login.id == bindparam("login_id"), Member.company_id == bindparam("company_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -29,12 +36,8 @@ class Caller:
 
 def find_caller(claims: TokenClaims) -> Caller | None:
     """Return the member behind claims, or None after a sign-out or a removal."""
-    with begin_transaction() as session:
-        row = session.execute(
-            select(Member.role, Member.email)
-            .join(Login, Login.user_id == Member.id)
-            .where(Login.id == claims.login_id, Member.company_id == claims.company_id)
-        ).first()
+    with get_engine().connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        row = connection.execute(_MEMBER_QUERY, claims._asdict()).first()
     return Caller(*claims, role=row.role, email=row.email) if row else None
 
 

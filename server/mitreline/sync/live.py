@@ -15,6 +15,7 @@ from mitreline.redis_client import get_redis
 logger = logging.getLogger(__name__)
 
 _RECONNECT_DELAY_SECONDS = 1
+_PING_INTERVAL_SECONDS = 30
 _events_by_company: dict[UUID, set[asyncio.Event]] = {}
 
 
@@ -62,15 +63,17 @@ async def _relay_changes() -> None:
 
 
 async def _receive_changes() -> AsyncIterator[list[UUID]]:
-    client = Redis.from_url(get_settings().redis_url, socket_keepalive=True, socket_timeout=None)
+    client = Redis.from_url(get_settings().redis_url, health_check_interval=_PING_INTERVAL_SECONDS)
     async with client, client.pubsub() as subscription:
         await subscription.subscribe(_get_channel())
-        async for message in subscription.listen():
-            if message["type"] == "subscribe":
-                # Signals may have been dropped while there was no subscription.
-                yield list(_events_by_company)
-            else:
-                yield [UUID(message["data"].decode())]
+        while True:
+            # The timeout lets the client ping, which detects a connection that died silently.
+            match await subscription.get_message(timeout=_PING_INTERVAL_SECONDS):
+                case {"type": "subscribe"}:
+                    # Signals may have been dropped while there was no subscription.
+                    yield list(_events_by_company)
+                case {"type": "message", "data": company_id}:
+                    yield [UUID(company_id.decode())]
 
 
 def _signal_companies(company_ids: Iterable[UUID]) -> None:

@@ -16,6 +16,8 @@ from mitreline.sync.live import watch_company
 router = APIRouter()
 
 _AUTHENTICATION_TIMEOUT_SECONDS = 10
+# Each signal causes a pull. Without a minimum, the load grows with writers times readers.
+_MIN_SIGNAL_INTERVAL_SECONDS = 0.4
 _UNAUTHORIZED_CLOSE_CODE = 4401
 
 
@@ -56,6 +58,7 @@ async def _send_signals(websocket: WebSocket, claims: TokenClaims | None) -> Non
             with watch_company(claims.company_id) as change:
                 while await run_in_threadpool(find_caller, claims):
                     await websocket.send_json({"type": "changed"})
+                    await asyncio.sleep(_MIN_SIGNAL_INTERVAL_SECONDS)
                     await change.wait()
                     change.clear()
     except SQLAlchemyError:

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from mitreline.errors import ApiError
@@ -19,14 +19,17 @@ from mitreline.team.models import Company
 _PAGE_RECORD_COUNT = 500
 _PAGE_BYTES = 1024 * 1024
 
+_SYNC_STATE_QUERY = select(
+    Company.sync_timestamp, select(DatabaseEpoch.id).scalar_subquery()
+).where(Company.id == bindparam("company_id"))
+
 
 def read_page(session: Session, company_id: UUID, since: datetime | None) -> PullResponse:
     """Return the page after since. The session must read a single snapshot."""
     sync_timestamp, database_epoch = _read_sync_state(session, company_id)
-    start = since or MIN_TIMESTAMP
-    page_end = _find_page_end(session, company_id, start)
+    versions, page_end = _read_versions(session, company_id, since or MIN_TIMESTAMP)
     cursor = page_end or sync_timestamp
-    versions = _read_versions(session, company_id, start, cursor)
+    versions.sort(key=lambda version: TYPES_PARENTS_FIRST.index(version.type))
     return PullResponse(
         records=build_records(session, company_id, versions),
         cursor=cursor,
@@ -38,37 +41,32 @@ def read_page(session: Session, company_id: UUID, since: datetime | None) -> Pul
 
 
 def _read_sync_state(session: Session, company_id: UUID) -> tuple[datetime, UUID]:
-    query = select(Company.sync_timestamp, select(DatabaseEpoch.id).scalar_subquery())
-    row = session.execute(query.where(Company.id == company_id)).first()
+    row = session.execute(_SYNC_STATE_QUERY, {"company_id": company_id}).first()
     if row is None:
         raise ApiError(401, "unauthorized", "The company was deleted.")
     return row[0], row[1]
 
 
-def _find_page_end(session: Session, company_id: UUID, start: datetime) -> datetime | None:
-    """Return the timestamp at which the page is full, or None if all changes fit."""
-    rows = session.execute(
-        select(VERSIONS.c.server_updated_at, VERSIONS.c.size_bytes)
-        .where(_match_changes(company_id, start))
-        .order_by(VERSIONS.c.server_updated_at)
-        .limit(_PAGE_RECORD_COUNT)
-    )
+def _read_versions(
+    session: Session, company_id: UUID, start: datetime
+) -> tuple[list[VersionRow], datetime | None]:
+    """Return the versions of a page, and its last timestamp if the page is full."""
+    query = select(VERSIONS).where(_match_changes(company_id, start))
+    first_versions = query.order_by(VERSIONS.c.server_updated_at).limit(_PAGE_RECORD_COUNT)
+    versions = session.execute(first_versions).all()
+    if page_end := _find_page_end(versions):
+        versions = session.execute(query.where(VERSIONS.c.server_updated_at <= page_end)).all()
+    return list(versions), page_end
+
+
+def _find_page_end(versions: Sequence[VersionRow]) -> datetime | None:
     total_bytes = 0
-    for record_count, row in enumerate(rows, start=1):
-        total_bytes += row.size_bytes
+    for record_count, version in enumerate(versions, start=1):
+        total_bytes += version.size_bytes
         if record_count == _PAGE_RECORD_COUNT or total_bytes >= _PAGE_BYTES:
-            page_end: datetime = row.server_updated_at
+            page_end: datetime = version.server_updated_at
             return page_end
     return None
-
-
-def _read_versions(
-    session: Session, company_id: UUID, start: datetime, end: datetime
-) -> Sequence[VersionRow]:
-    query = select(VERSIONS).where(
-        _match_changes(company_id, start), VERSIONS.c.server_updated_at <= end
-    )
-    return sorted(session.execute(query), key=lambda row: TYPES_PARENTS_FIRST.index(row.type))
 
 
 def _count_changes(session: Session, company_id: UUID, start: datetime) -> int:

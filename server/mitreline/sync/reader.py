@@ -2,23 +2,26 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Sequence
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, select
+from sqlalchemy import Executable, Row, select
 from sqlalchemy.orm import Session
 
 from mitreline.sync.models import RecordVersion
 from mitreline.sync.records import RECORD_ADAPTER, RecordKey, SyncRecord, get_key
 from mitreline.sync.tables import (
+    ANY_OF_IDS,
     CHILD_TABLES_BY_TYPE,
     TABLES_BY_TYPE,
+    ChildTable,
     get_table,
-    match_company,
-    match_ids,
+    match_rows,
 )
 
 VERSIONS = get_table(RecordVersion)
+_VERSIONS_QUERY = select(VERSIONS).where(VERSIONS.c.id == ANY_OF_IDS)
 
 VersionRow = Row[*tuple[Any, ...]]
 
@@ -27,8 +30,8 @@ def find_versions(session: Session, keys: Collection[RecordKey]) -> list[Version
     """Return the version rows for keys, of whichever company."""
     if not keys:
         return []
-    query = select(VERSIONS).where(match_ids(VERSIONS.c.id, [key.id for key in keys]))
-    return [row for row in session.execute(query) if (row.type, row.id) in keys]
+    rows = session.execute(_VERSIONS_QUERY, {"ids": [key.id for key in keys]}).all()
+    return [row for row in rows if (row.type, row.id) in keys]
 
 
 def find_existing_keys(
@@ -65,19 +68,35 @@ def build_records(
 def _read_data(
     session: Session, company_id: UUID, record_type: str, ids: list[UUID]
 ) -> dict[UUID, dict[str, Any]]:
-    table = TABLES_BY_TYPE[record_type]
-    query = select(table).where(match_company(table, company_id), match_ids(table.c.id, ids))
-    data_by_id = {row.id: row._asdict() for row in session.execute(query)}
+    parameters = {"company_id": company_id, "ids": ids}
+    rows = _fetch_rows(session, _build_data_query(record_type), parameters)
+    data_by_id = {row["id"]: row for row in rows}
 
-    for child, parent_column in CHILD_TABLES_BY_TYPE.get(record_type, []):
-        for data in data_by_id.values():
-            data[child.name] = []
-        child_query = (
-            select(child)
-            .where(match_company(child, company_id), match_ids(child.c[parent_column], ids))
-            .order_by(child.c[parent_column], child.c.position)
-        )
-        for row in session.execute(child_query):
-            item = row._asdict()
-            data_by_id[item[parent_column]][child.name].append(item)
+    for child_table in CHILD_TABLES_BY_TYPE.get(record_type, []):
+        field = child_table.table.name
+        for data in rows:
+            data[field] = []
+        for item in _fetch_rows(session, _build_child_query(child_table), parameters):
+            data_by_id[item[child_table.parent_column]][field].append(item)
     return data_by_id
+
+
+def _fetch_rows(
+    session: Session, query: Executable, parameters: dict[str, Any]
+) -> list[dict[str, Any]]:
+    result = session.execute(query, parameters)
+    names = list(result.keys())
+    return [dict(zip(names, row, strict=True)) for row in result.all()]
+
+
+@cache
+def _build_data_query(record_type: str) -> Executable:
+    table = TABLES_BY_TYPE[record_type]
+    return select(table).where(match_rows(table, "id"))
+
+
+@cache
+def _build_child_query(child_table: ChildTable) -> Executable:
+    table, parent_column = child_table
+    query = select(table).where(match_rows(table, parent_column))
+    return query.order_by(table.c[parent_column], table.c.position)

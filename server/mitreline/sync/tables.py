@@ -1,9 +1,8 @@
 """Where each record type is stored. Columns have the names of the fields of its data."""
 
-from typing import Any, NamedTuple, cast
-from uuid import UUID
+from typing import NamedTuple, cast
 
-from sqlalchemy import ColumnElement, Table, Uuid, any_, literal
+from sqlalchemy import ColumnElement, Table, Uuid, any_, bindparam
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from mitreline.catalog.models import Profile, Series
@@ -20,6 +19,8 @@ from mitreline.projects.models import (
 )
 from mitreline.team.models import Company, Member
 from mitreline.workshop.models import BarPlan, Offcut, OpeningStage, PieceCheck
+
+ANY_OF_IDS = any_(bindparam("ids", type_=ARRAY(Uuid)))
 
 
 class ChildTable(NamedTuple):
@@ -61,11 +62,10 @@ CHILD_TABLES_BY_TYPE = {
 }
 
 
-def match_company(table: Table, company_id: UUID) -> ColumnElement[bool]:
-    column = table.c.id if table is TABLES_BY_TYPE["company"] else table.c.company_id
-    return column == company_id
+def match_rows(table: Table, id_column: str) -> ColumnElement[bool]:
+    """Match the rows given by the parameters company_id and ids.
 
-
-def match_ids(column: ColumnElement[Any], ids: list[UUID]) -> ColumnElement[bool]:
-    """Compare with one array parameter. IN would need a parameter per id, and allows 65,535."""
-    return column == any_(literal(ids, ARRAY(Uuid)))
+    ids is bound as one array. IN would need a parameter per id, and PostgreSQL allows 65,535.
+    """
+    company_column = table.c.id if table is TABLES_BY_TYPE["company"] else table.c.company_id
+    return (company_column == bindparam("company_id")) & (table.c[id_column] == ANY_OF_IDS)

@@ -3,10 +3,11 @@
 from collections import defaultdict
 from collections.abc import Collection
 from datetime import datetime, timedelta
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Table, delete, func, update
+from sqlalchemy import Executable, Table, delete, func, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -17,8 +18,7 @@ from mitreline.sync.tables import (
     CHILD_TABLES_BY_TYPE,
     TABLES_BY_TYPE,
     ChildTable,
-    match_company,
-    match_ids,
+    match_rows,
 )
 from mitreline.team.models import Company
 
@@ -62,24 +62,14 @@ class RecordWriter:
     def _upsert_rows(self, table: Table, rows: list[_Row]) -> None:
         if not rows:
             return
-        names = [name for name in rows[0] if name in table.c]
-        statement = insert(table)
-        updates = {
-            name: statement.excluded[name] for name in names if not table.c[name].primary_key
-        }
-        self.session.execute(
-            statement.on_conflict_do_update(index_elements=table.primary_key, set_=updates),
-            [{name: row[name] for name in names} for row in rows],
-        )
+        names = tuple(name for name in rows[0] if name in table.c)
+        values = [{name: row[name] for name in names} for row in rows]
+        self.session.execute(_build_upsert(table, names), values)
 
     def _replace_children(self, child_table: ChildTable, parents: list[_Row]) -> None:
         table, parent_column = child_table
-        parent_ids = [parent["id"] for parent in parents]
-        self.session.execute(
-            delete(table).where(
-                match_company(table, self.company_id), match_ids(table.c[parent_column], parent_ids)
-            )
-        )
+        parameters = {"company_id": self.company_id, "ids": [parent["id"] for parent in parents]}
+        self.session.execute(delete(table).where(match_rows(table, parent_column)), parameters)
         rows = [
             {**item, "company_id": self.company_id, parent_column: parent["id"], "position": index}
             for parent in parents
@@ -87,6 +77,13 @@ class RecordWriter:
         ]
         if rows:
             self.session.execute(insert(table), rows)
+
+
+@cache
+def _build_upsert(table: Table, names: tuple[str, ...]) -> Executable:
+    statement = insert(table)
+    updates = {name: statement.excluded[name] for name in names if name not in table.primary_key}
+    return statement.on_conflict_do_update(index_elements=table.primary_key, set_=updates)
 
 
 def _advance_sync_timestamp(session: Session, company_id: UUID) -> datetime:

@@ -127,6 +127,7 @@ export const PAGE_STYLES = html`<style>
     text-align: right;
   }
   td.measurement {
+    white-space: nowrap;
     font-size: 14px;
     font-weight: 700;
   }

@@ -16,9 +16,9 @@ function useFeedbackCallbacks(successFeedback: HapticFeedback) {
   const showSaveError = useShowSaveError();
   return {
     onSuccess: () => haptics.trigger(successFeedback),
-    onError: () => {
+    onError: (error: Error) => {
       haptics.trigger('error');
-      showSaveError();
+      showSaveError(error);
     },
   };
 }

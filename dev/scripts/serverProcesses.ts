@@ -22,6 +22,7 @@ function buildEnvironment(settings: ServerSettings): NodeJS.ProcessEnv {
   return {
     ...process.env,
     PYTHONUNBUFFERED: '1',
+    PYTHONPATH: __dirname,
     DATABASE_URL: settings.databaseUrl,
     REDIS_URL,
     REDIS_KEY_PREFIX: settings.redisKeyPrefix,

@@ -1,4 +1,5 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -20,9 +21,7 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
     tabBarInactiveTintColor: colors.secondaryText,
     tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
     tabBarLabelPosition: isTablet ? 'beside-icon' : 'below-icon',
-    tabBarLabelStyle: isTablet
-      ? { fontSize: 14, fontWeight: '600' }
-      : { fontSize: 11, lineHeight: 16, fontWeight: '600', marginHorizontal: -5, maxWidth: 80 },
+    tabBarLabelStyle: [styles.label, isTablet ? styles.tabletLabel : styles.phoneLabel],
     tabBarAllowFontScaling: false,
     sceneStyle: { paddingLeft: insets.left, paddingRight: insets.right },
   };
@@ -36,3 +35,10 @@ export function buildTabOptions(title: string, icon: TabIconName): BottomTabNavi
     ),
   };
 }
+
+const styles = StyleSheet.create({
+  label: { fontFamily: 'System', fontWeight: '600' },
+  tabletLabel: { fontSize: 14 },
+  // The negative margin takes back the tab's padding, so that five labels fit 360 dp.
+  phoneLabel: { fontSize: 11, lineHeight: 16, marginHorizontal: -5, maxWidth: 80 },
+});

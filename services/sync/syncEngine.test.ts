@@ -47,6 +47,13 @@ test('sends nothing offline and syncs on reconnect', async () => {
   expect(await waitForClient(device)).toEqual(client);
 });
 
+test('keeps the socket when the device reports again that it is online', async () => {
+  const { server, device } = await startSyncedDevice();
+  const [socket] = server.sockets;
+  device.deviceServices.connectivity.setOnline(true);
+  expect(server.sockets.has(socket)).toBe(true);
+});
+
 test('recovers by itself after a failed run', async () => {
   const { server, device } = await startSyncedDevice();
   const pull = server.handlers['GET /sync/pull'];

@@ -37,6 +37,7 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   const connection = createObservable<ConnectionState>('online');
   const isOffline = (): boolean => connection.get() === 'offline';
   let isForeground = true;
+  let wasOnline: boolean | undefined;
   let stopWatchingServer: Unsubscribe | undefined;
   let mediaRun = Promise.resolve();
 
@@ -86,6 +87,9 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     }),
     // The first call reports the current state, and so starts the first run.
     connectivity.onOnlineChange((isOnline) => {
+      // Android also reports changes of signal strength, which must not reopen the socket.
+      if (isOnline === wasOnline) return;
+      wasOnline = isOnline;
       connection.set(isOnline ? 'online' : 'offline');
       handleDeviceChange();
     }),

@@ -5,6 +5,7 @@ import { settings } from './schema';
 
 export type Settings = {
   default_kerf_mm: number;
+  minimum_offcut_mm: number;
   catalog_etag: string | null;
   /** Server time minus device time. */
   clock_offset_ms: number;
@@ -17,6 +18,7 @@ export type Settings = {
 
 export const DEFAULT_SETTINGS: Settings = {
   default_kerf_mm: 4,
+  minimum_offcut_mm: 500,
   catalog_etag: null,
   clock_offset_ms: 0,
   database_epoch: null,

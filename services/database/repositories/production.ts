@@ -3,9 +3,11 @@ import { eq } from 'drizzle-orm';
 import type { OpeningProgress } from '@/domain/production/openingProgress';
 import { getPieceCheckId, getUnitKey, type PieceUnit } from '@/domain/production/pieceChecks';
 import type { RecordReader } from '@/services/database/recordReader';
-import type { RecordStore } from '@/services/database/recordStore';
+import type { RecordStore, RecordTransaction } from '@/services/database/recordStore';
 import { openingSummaries } from '@/services/database/schema';
 import type { Opening, OpeningStage } from '@/types/records';
+
+import { consumeOffcuts } from './offcuts';
 
 const PROGRESS_COLUMNS = {
   stage: openingSummaries.stage,
@@ -51,17 +53,24 @@ export async function getCheckedUnitKeys(
   return new Set(checks.filter((check) => check.checked).map(getUnitKey));
 }
 
+export async function savePieceChecks(
+  tx: RecordTransaction,
+  units: readonly PieceUnit[],
+  checked: boolean,
+): Promise<void> {
+  for (const { opening_id, cut_piece_id, unit_index } of units) {
+    const id = getPieceCheckId({ cut_piece_id, unit_index });
+    tx.save('piece_check', { id, opening_id, cut_piece_id, unit_index, checked });
+  }
+  if (checked) await consumeOffcuts(tx, units);
+}
+
 export function setPiecesChecked(
   store: RecordStore,
   units: readonly PieceUnit[],
   checked: boolean,
 ): Promise<void> {
-  return store.transaction((tx) => {
-    for (const { opening_id, cut_piece_id, unit_index } of units) {
-      const id = getPieceCheckId({ cut_piece_id, unit_index });
-      tx.save('piece_check', { id, opening_id, cut_piece_id, unit_index, checked });
-    }
-  });
+  return store.transaction((tx) => savePieceChecks(tx, units, checked));
 }
 
 export function setOpeningStage(

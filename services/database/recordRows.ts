@@ -27,6 +27,8 @@ function getParentId(record: SyncRecord): string | null {
     case 'piece_check':
     case 'opening_stage':
       return record.data.opening_id;
+    case 'offcut':
+      return record.data.reserved_by_bar_plan_id;
     case 'series':
       return record.data.source === 'official' ? OFFICIAL_CATALOG_ID : null;
     default:

@@ -1,4 +1,5 @@
 import { formatPathData } from '@/domain/drawing/shapes';
+import type { BarPlan } from '@/types/records';
 
 import type { BarView } from './planViews';
 
@@ -54,8 +55,8 @@ export function buildBarShapes(
 }
 
 /** Gives the length of the longest bar in a plan, so that all its bars share one scale. */
-export function getLongestStock(bars: readonly BarView[]): number {
-  return bars.reduce((longest, bar) => Math.max(longest, bar.stock_mm), 0);
+export function getLongestStock({ bars, stock_length_mm }: BarPlan): number {
+  return bars.reduce((longest, bar) => Math.max(longest, bar.stock_mm), stock_length_mm);
 }
 
 /** Estimates whether bold `text` fits in `shape`. */

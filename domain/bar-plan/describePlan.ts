@@ -1,14 +1,14 @@
 import type { TFunction } from 'i18next';
 
 import { formatAngles } from '@/domain/drawing/cutShape';
-import { formatPieceName } from '@/domain/material-lists/buildCuttingList';
+import { formatPieceName, formatRoles } from '@/domain/material-lists/buildCuttingList';
 import { formatColor } from '@/domain/variant/variantColor';
 import type { PlanGroup } from '@/types/records';
 import { groupBy } from '@/utils/groupBy';
 
 import { type BarLayout, getCutKey } from './barLayouts';
 import { getWastePercentage } from './cutRules';
-import type { BarView, PartView } from './planViews';
+import type { BarView, PartView, PlanView } from './planViews';
 
 /** Returns, for example, "3.2 %". */
 export function formatPercentage(t: TFunction, percentage: number): string {
@@ -71,4 +71,28 @@ export function describeLayout(t: TFunction, layout: BarLayout): string {
 /** Returns, for example, "W1, Frame: 6100 mm". */
 export function formatOversizePart(t: TFunction, part: PartView): string {
   return `${part.ref}, ${formatPieceName(t, part)}: ${part.length_mm} ${t('common.mm')}`;
+}
+
+const MAXIMUM_LISTED_TEXTS = 12;
+
+/** Joins the first few of `texts`, and counts the others. */
+export function formatShortList(t: TFunction, texts: readonly string[], separator = ', '): string {
+  const otherCount = texts.length - MAXIMUM_LISTED_TEXTS;
+  if (otherCount <= 0) return texts.join(separator);
+  return [
+    ...texts.slice(0, MAXIMUM_LISTED_TEXTS),
+    t('barPlan.andMore', { count: otherCount }),
+  ].join(separator);
+}
+
+/** Returns, for example, "Sash, mullion · Superior · 6000 mm · 8.5 % waste". */
+export function formatPlanDetails(t: TFunction, { plan, roles, supplierName }: PlanView): string {
+  const waste = t('barPlan.group.waste', { waste: formatPercentage(t, plan.waste_pct) });
+  const details = [
+    formatRoles(t, roles),
+    supplierName,
+    `${plan.stock_length_mm} ${t('common.mm')}`,
+    waste,
+  ];
+  return details.filter(Boolean).join(' · ');
 }

@@ -52,3 +52,5 @@ export function buildOffcutFormSchema(t: TFunction, seriesList: readonly Series[
       };
     });
 }
+
+export type OffcutFormValues = z.input<ReturnType<typeof buildOffcutFormSchema>>;

@@ -4,7 +4,7 @@ import { type CheckedKeys, isBarStarted } from './cutProgress';
 import { getSawLoss, getWastePercentage } from './cutRules';
 import { getKeptLength } from './offcutRules';
 import { getGroupKey, getMaterialKey } from './planGroups';
-import type { BarView, PlanView } from './planViews';
+import { type BarView, isCurrent, type PlanView } from './planViews';
 
 /** The new bars of one profile, colour and length that are not cut into yet. */
 export type OrderLine = { key: string; view: PlanView; barCount: number };
@@ -20,12 +20,13 @@ export type PlanSummary = {
   isOptimal: boolean;
 };
 
-/** Totals `views`, which must be current. */
+/** Totals the current plans among `allViews`. */
 export function summarizePlans(
-  views: readonly PlanView[],
+  allViews: readonly PlanView[],
   checkedKeys: CheckedKeys,
   minimumOffcutMm: number,
 ): PlanSummary {
+  const views = allViews.filter(isCurrent);
   const orderLines = listOrderLines(views, checkedKeys);
   const groupKeys = new Set(views.map(({ plan }) => getGroupKey(plan.group)));
   return {
@@ -43,9 +44,9 @@ export function summarizePlans(
     savedBarCount: sumBy(views, (view) =>
       Math.max(0, view.plan.ffd_bar_count - listNewBars(view).length),
     ),
-    // Two plans of one group might need fewer bars together than each needs alone.
+    // Each group needs one current plan, since two might need fewer bars together than apart.
     isOptimal:
-      groupKeys.size === views.length &&
+      groupKeys.size === allViews.length &&
       views.every(({ plan }) => plan.is_optimal && plan.oversize_piece_ids.length === 0),
   };
 }

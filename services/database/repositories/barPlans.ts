@@ -4,13 +4,12 @@ import { getKeptOffcutId, type Leftover, listRemnants } from '@/domain/bar-plan/
 import type { TaskOptions } from '@/domain/bar-plan/optimizer/task';
 import { getOpeningIds, type PlanRequest } from '@/domain/bar-plan/planRequests';
 import { buildProjectPlans, type ProjectPlans } from '@/domain/bar-plan/planViews';
-import { getPieceCheckId } from '@/domain/production/pieceChecks';
 import type { RecordReader } from '@/services/database/recordReader';
 import type { RecordStore, RecordTransaction } from '@/services/database/recordStore';
 import type { BarPlan, Offcut } from '@/types/records';
 
 import { getAnyOffcut, listStockOffcuts } from './offcuts';
-import { getCheckedUnitKeys } from './production';
+import { getCheckedUnitKeys, savePieceChecks } from './production';
 import { listOpeningsWithVariants } from './projectOpenings';
 
 type PlanningOptions = TaskOptions & { createId: () => string };
@@ -52,11 +51,7 @@ export async function planProject(
     for (const offcut of heldOffcuts.cut) tx.remove('offcut', offcut.id);
     for (const offcut of heldOffcuts.uncut)
       tx.save('offcut', { ...offcut, reserved_by_bar_plan_id: null });
-    if (request.miscutPiece) {
-      const { opening_id, cut_piece_id, unit_index } = request.miscutPiece;
-      const id = getPieceCheckId(request.miscutPiece);
-      tx.save('piece_check', { id, opening_id, cut_piece_id, unit_index, checked: false });
-    }
+    if (request.miscutPiece) await savePieceChecks(tx, [request.miscutPiece], false);
     const created_at = new Date().toISOString();
     for (const draft of drafts)
       await savePlan(tx, { ...draft, id: createId(), project_id: projectId, created_at });

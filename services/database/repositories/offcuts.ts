@@ -1,5 +1,6 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
+import type { StockOffcut } from '@/domain/bar-plan/offcutStock';
 import { getUnitKey, type PieceUnit } from '@/domain/production/pieceChecks';
 import { isOneOf } from '@/services/database/bulkSql';
 import type { RecordReader } from '@/services/database/recordReader';
@@ -9,12 +10,6 @@ import type { Offcut } from '@/types/records';
 
 // A consumed offcut is a tombstone that still names its plan, so that the plan stays current. An
 // offcut that a member removes names none, so that its plan goes out of date.
-
-export type StockOffcut = Offcut & {
-  supplierName: string;
-  /** The project whose plan holds the offcut, or null if it is free. */
-  reservingProjectName: string | null;
-};
 
 /** Lists the stock, longest first. A reservation lapses when its plan or project is deleted. */
 export async function listStockOffcuts(reader: RecordReader): Promise<StockOffcut[]> {

@@ -2,7 +2,7 @@ import { type DocumentContext, formatFileName, type PdfDocument } from './docume
 import { html, type Html, type HtmlValue } from './html';
 import { PAGE_MARGIN_MM, PAGE_STYLES } from './pageStyles';
 
-export type Fact = [label: string, value: string | number | null];
+type Fact = [label: string, value: string | number | null];
 
 /** `styles` is a <style> element with the document's own rules. */
 type Content = { title: string; body: HtmlValue; styles?: Html };

@@ -8,7 +8,7 @@ import type { PaneArea } from './paneMarkers';
 import { createPolyline, createRectShape, type Shape } from './shapes';
 
 /** The opening without text, in drawing units, with the frame's top left corner at the origin. */
-export type Elevation = { frame: Rect; shapes: Shape[]; panes: PaneArea[] };
+type Elevation = { frame: Rect; shapes: Shape[]; panes: PaneArea[] };
 
 type ElevationContext = SymbolContext & { scale: number; profileWidth: number };
 

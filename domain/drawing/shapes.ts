@@ -20,7 +20,7 @@ export const LAYER_STYLES = {
   paneMarker: { fill: colors.card, stroke: INK, strokeWidth: 0.7 },
 } satisfies Record<string, LayerStyle>;
 
-export type Layer = keyof typeof LAYER_STYLES;
+type Layer = keyof typeof LAYER_STYLES;
 
 export type Shape = { layer: Layer; points: Point[]; isClosed: boolean };
 

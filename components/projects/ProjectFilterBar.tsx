@@ -24,17 +24,20 @@ export function ProjectFilterBar({ filter, onChange }: Props) {
           onChangeText={(search) => onChange({ ...filter, search })}
         />
       </View>
-      <ChipRow isScrollable>
-        {[null, ...PROJECT_STATUSES].map((status) => (
-          <Chip
-            key={status ?? 'all'}
-            role="radio"
-            label={status ? t(`common.projectStatus.${status}`) : t('projects.list.allStatuses')}
-            isSelected={status === filter.status}
-            onPress={() => onChange({ ...filter, status })}
-          />
-        ))}
-      </ChipRow>
+      <View style={styles.statuses}>
+        <ChipRow isScrollable>
+          {[null, ...PROJECT_STATUSES].map((status) => (
+            <Chip
+              key={status ?? 'all'}
+              role="radio"
+              label={status ? t(`common.projectStatus.${status}`) : t('projects.list.allStatuses')}
+              isSelected={status === filter.status}
+              onPress={() => onChange({ ...filter, status })}
+            />
+          ))}
+          <View style={styles.endSpacer} />
+        </ChipRow>
+      </View>
     </View>
   );
 }
@@ -43,4 +46,7 @@ const styles = StyleSheet.create({
   stacked: { gap: spacing.xs },
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   search: { flex: 1 },
+  // The chips scroll to the screen's edge, across the list's padding.
+  statuses: { marginRight: -spacing.lg },
+  endSpacer: { width: spacing.sm },
 });

@@ -20,7 +20,7 @@ type Props = {
   onOpen: (projectId: string) => void;
 };
 
-const MIN_COLUMN_WIDTH = 340;
+const MIN_COLUMN_WIDTH = 370;
 
 export function ProjectList({ projects, hasNextPage, header, emptyState, ...callbacks }: Props) {
   const width = Math.min(useWindowDimensions().width, sizes.contentMaxWidth);

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { ColorSwatch } from '@/components/ui/ColorSwatch';
+import { ColorLabel } from '@/components/ui/ColorLabel';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Row } from '@/components/ui/Row';
 import { colors } from '@/constants/theme';
 import { formatRoles, type ProfileGroup } from '@/domain/material-lists/buildCuttingList';
-import { formatColor } from '@/domain/variant/variantColor';
 
 import { ColumnHeading } from './ColumnHeading';
 import { RowTitleHeading } from './RowTitle';
@@ -26,14 +25,7 @@ export function ProfileGroupHeader({ group }: { group: ProfileGroup }) {
             {group.supplierName}
           </AppText>
         </View>
-        {group.variant && (
-          <Row gap={6} style={styles.color}>
-            <ColorSwatch color={group.variant.color} />
-            <AppText variant="detail" color={colors.secondaryText} style={layoutStyles.shrink}>
-              {formatColor(t, group.variant)}
-            </AppText>
-          </Row>
-        )}
+        {group.variant && <ColorLabel variant={group.variant} />}
       </Row>
       <Row>
         <RowTitleHeading label={t('documents.columns.piece')} />
@@ -46,7 +38,3 @@ export function ProfileGroupHeader({ group }: { group: ProfileGroup }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  color: { maxWidth: '45%' },
-});

@@ -62,3 +62,17 @@ test("keeps one supplier's profiles together", () => {
     'SODAL',
   ]);
 });
+
+test("keeps one colour's profiles together", () => {
+  const cut_pieces = [
+    buildCutPiece({ code: 'F', role: 'frame' }),
+    buildCutPiece({ code: 'B', role: 'bead' }),
+  ];
+  const items = ['white', 'oak'].map((color) => buildItem({ cut_pieces }, { color }));
+  expect(buildCuttingList(items).map((group) => `${group.variant.color} ${group.code}`)).toEqual([
+    'white F',
+    'white B',
+    'oak F',
+    'oak B',
+  ]);
+});

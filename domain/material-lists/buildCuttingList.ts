@@ -19,7 +19,7 @@ export type ProfileGroup = {
 
 const ROLE_ORDER: ProfileRole[] = ['frame', 'sash', 'mullion', 'transom', 'bead', 'other'];
 
-/** Groups the pieces by profile. Each supplier's profiles are together, from frames to beads. */
+/** Groups the pieces by profile. Groups are ordered by supplier, then colour, then role. */
 export function buildCuttingList(openings: readonly OpeningWithVariant[]): ProfileGroup[] {
   const rows = openings.flatMap(({ opening, variant }) =>
     opening.cut_pieces.map((piece) => ({ opening, variant, piece })),
@@ -38,7 +38,13 @@ export function buildCuttingList(openings: readonly OpeningWithVariant[]): Profi
       rows: groupRows.sort((first, second) => second.piece.length_mm - first.piece.length_mm),
     };
   });
-  return [...groupBy(groups, (group) => group.supplierName).values()].flat();
+  return [...groupBy(groups, (group) => group.supplierName).values()].flatMap((supplierGroups) =>
+    [...groupBy(supplierGroups, getColorKey).values()].flat(),
+  );
+}
+
+function getColorKey({ variant }: { variant: Variant | null }): string {
+  return JSON.stringify([variant?.color, variant?.finish]);
 }
 
 function getGroupKey({ opening, variant, piece }: PieceRow): string {

@@ -2,7 +2,7 @@ import { openDatabase, type Database } from '@/services/database/database';
 import type { DeviceServices } from '@/services/device/deviceServices';
 import { getMediaDirectory } from '@/services/media/mediaFiles';
 
-export type UserStorage = {
+type UserStorage = {
   open: (userId: string) => Promise<Database>;
   /** Deletes the user's database and media files. */
   erase: (userId: string) => Promise<void>;

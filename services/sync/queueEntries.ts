@@ -2,7 +2,7 @@ import { buildKeyConditions, formatRecordKey, type RecordKey } from '@/services/
 import type { Sql, WriteContext } from '@/services/database/database';
 import { syncQueue } from '@/services/database/schema';
 
-export type QueueEntry = typeof syncQueue.$inferSelect;
+type QueueEntry = typeof syncQueue.$inferSelect;
 
 /** Selects queue entries into a map keyed by formatRecordKey. */
 export async function selectQueueEntries(

@@ -1,6 +1,6 @@
 import { getBackoffDelayMs } from './backoff';
 
-export type TaskRunner = {
+type TaskRunner = {
   /** Runs the task now, or once more after the run in progress. Resolves when the runner is idle. */
   requestRun: () => Promise<void>;
   /** Cancels any retry and refuses further runs. Resolves when the run in progress has ended. */

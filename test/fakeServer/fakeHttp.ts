@@ -11,7 +11,7 @@ export type FakeRequest = {
   timeoutMs: number | undefined;
 };
 
-export type FakeResponse = { status?: number; data?: unknown; headers?: Record<string, string> };
+type FakeResponse = { status?: number; data?: unknown; headers?: Record<string, string> };
 
 export type Handler = (request: FakeRequest) => FakeResponse | Promise<FakeResponse>;
 

@@ -66,5 +66,3 @@ export function startFakeServer() {
   cleanups.push(media.deleteFiles);
   return { records, accounts, catalog, handlers, requests, sockets };
 }
-
-export type FakeServer = ReturnType<typeof startFakeServer>;

@@ -14,10 +14,7 @@ import type { Offcut } from '@/types/records';
 /** Lists the stock, longest first. A reservation lapses when its plan or project is deleted. */
 export async function listStockOffcuts(reader: RecordReader): Promise<StockOffcut[]> {
   const offcuts = await reader.list('offcut');
-  const plans = await reader.getMany(
-    'bar_plan',
-    offcuts.flatMap((offcut) => offcut.reserved_by_bar_plan_id ?? []),
-  );
+  const plans = await reader.getMany('bar_plan', listHolderIds(offcuts));
   const projects = await reader.getMany(
     'project',
     plans.map((plan) => plan.project_id),
@@ -67,18 +64,13 @@ export async function consumeOffcuts(
   tx: RecordTransaction,
   units: readonly PieceUnit[],
 ): Promise<void> {
-  const holdersByOffcutId = new Map(
-    (await tx.list('offcut')).map((offcut) => [offcut.id, offcut.reserved_by_bar_plan_id]),
-  );
-  const holderIds = new Set(holdersByOffcutId.values());
-  holderIds.delete(null);
-  if (holderIds.size === 0) return;
+  const offcuts = await tx.listChildren('offcut', await listPlanIds(tx, units));
+  if (offcuts.length === 0) return;
 
-  const projectPlanIds = await listPlanIds(tx, units);
-  const plans = await tx.getMany(
-    'bar_plan',
-    projectPlanIds.filter((id) => holderIds.has(id)),
+  const holdersByOffcutId = new Map(
+    offcuts.map((offcut) => [offcut.id, offcut.reserved_by_bar_plan_id]),
   );
+  const plans = await tx.getMany('bar_plan', listHolderIds(offcuts));
   const unitKeys = new Set(units.map(getUnitKey));
   for (const plan of plans) {
     for (const { offcut_id, pieces } of plan.bars) {
@@ -86,6 +78,10 @@ export async function consumeOffcuts(
       if (pieces.some((piece) => unitKeys.has(getUnitKey(piece)))) tx.remove('offcut', offcut_id);
     }
   }
+}
+
+function listHolderIds(offcuts: readonly Offcut[]): string[] {
+  return offcuts.flatMap((offcut) => offcut.reserved_by_bar_plan_id ?? []);
 }
 
 /** Lists the plans of the projects of `units` by id alone, since a plan can be large. */

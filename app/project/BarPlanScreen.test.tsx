@@ -42,6 +42,12 @@ it('field case 2: says how many bars the optimizer saved', async () => {
   expect(screen.getByText('1 bar saved against longest-first cutting')).toBeOnTheScreen();
 });
 
+it('says when the plan was saved', async () => {
+  await renderPlannedBars([[1400, 1]]);
+
+  expect(screen.getByText(/^Saved (today|yesterday), \d+:\d\d(\s[AP]M)?$/)).toBeOnTheScreen();
+});
+
 it("starts from the member's default kerf", async () => {
   const { store } = await renderBarPlan([[1400, 1]]);
 

@@ -19,7 +19,7 @@ export function PlanDocumentsRow({ state }: { state: BarPlanState }) {
   return (
     <Row>
       <AppText variant="caption" color={colors.secondaryText} style={styles.savedTime}>
-        {t('barPlan.saved', { day: formatDay(t, created_at), date: new Date(created_at) })}
+        {t('barPlan.saved', { dayText: formatDay(t, created_at), date: new Date(created_at) })}
       </AppText>
       <DocumentButtons
         projectId={state.projectId}

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BarDrawing } from '@/components/bar-plan/BarDrawing';
-import { ColorLabel } from '@/components/ui/ColorLabel';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { ColorLabel } from '@/components/ui/ColorLabel';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Row } from '@/components/ui/Row';
 import { colors } from '@/constants/theme';

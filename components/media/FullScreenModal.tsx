@@ -14,6 +14,7 @@ export function FullScreenModal({ onClose, children }: Props) {
   const { top, right, bottom, left } = useSafeAreaInsets();
   return (
     <Modal
+      visible
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"

@@ -38,7 +38,7 @@ export function SeriesDetailScreen({ navigation, route }: MainScreenProps<'Serie
     <Screen header={header} hasFooter={canDuplicate}>
       <QueryContent query={query}>
         {(data) => (
-          <SeriesViews series={data} view={view} onViewChange={setView}>
+          <SeriesViews key={data.id} series={data} view={view} onViewChange={setView}>
             <CuttingTable
               series={data}
               constantNames={Object.keys(data.constants)}

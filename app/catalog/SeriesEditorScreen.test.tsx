@@ -73,7 +73,7 @@ it('presets the scope and quantity by role', async () => {
   await selectOption('Role', 'Mullion');
 
   expect(
-    screen.getByText('Between each two sections', { includeHiddenElements: true }),
+    screen.getByText('Between neighbouring sections', { includeHiddenElements: true }),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('1');
 });

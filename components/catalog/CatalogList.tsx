@@ -108,6 +108,6 @@ export function CatalogList({ seriesList, onOpenSeries, onNewSeries }: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md },
+  header: { gap: spacing.md, paddingBottom: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.md },
 });

@@ -38,5 +38,5 @@ export function ChangeRow({ title, ...values }: Props) {
 }
 
 const styles = StyleSheet.create({
-  title: { flexGrow: 1, flexBasis: 130 },
+  title: { flexGrow: 1, flexBasis: 100 },
 });

@@ -14,7 +14,6 @@ type Props = {
   constantNames: readonly string[];
   header: ReactNode;
   footer?: ReactElement;
-  emptyState?: ReactElement;
   onRulePress?: (entry: RuleEntry) => void;
 };
 

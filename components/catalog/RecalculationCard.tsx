@@ -1,4 +1,3 @@
-import { Checkbox } from 'expo-checkbox';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { OpeningThumbnail } from '@/components/drawing/OpeningThumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
+import { CheckboxIndicator } from '@/components/ui/CheckboxIndicator';
 import { Divider } from '@/components/ui/Divider';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Touchable } from '@/components/ui/Touchable';
@@ -24,7 +24,6 @@ export function RecalculationCard({ preview, isSelected, onToggle }: Props) {
   const { t } = useTranslation();
   const { opening, errors, resetCheckCount } = preview;
   const versions = t('catalog.recalculate.versions', {
-    name: opening.series_name,
     before: opening.series_version,
     after: preview.newVersion,
   });
@@ -37,16 +36,13 @@ export function RecalculationCard({ preview, isSelected, onToggle }: Props) {
             {formatOpeningTitle(opening)}
           </AppText>
           <AppText variant="caption" color={colors.secondaryText}>
+            {opening.series_name}
+          </AppText>
+          <AppText variant="caption" color={colors.secondaryText}>
             {versions}
           </AppText>
         </View>
-        <View aria-hidden style={styles.indicator}>
-          <Checkbox
-            value={isSelected}
-            color={isSelected ? colors.orangeText : colors.secondaryText}
-            style={styles.checkbox}
-          />
-        </View>
+        <CheckboxIndicator isChecked={isSelected} />
       </Touchable>
       <Divider />
       {errors.length > 0 ? (
@@ -99,7 +95,5 @@ function formatPanes(panes: Pane[]): string {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  indicator: { pointerEvents: 'none' },
-  checkbox: { width: 28, height: 28, borderRadius: 6 },
   changes: { gap: spacing.sm },
 });

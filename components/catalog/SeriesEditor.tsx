@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Footer } from '@/components/ui/Footer';
 import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
 import { FIELD_LIMITS } from '@/constants/fieldLimits';
@@ -49,6 +48,14 @@ export function SeriesEditor({ edit, onSaved }: Props) {
     <>
       {edit.draftValues && <Banner tone="info" message={t('catalog.editor.draftRestored')} />}
       <SeriesFields state={state} isNewSeries={edit.baseUpdatedAt === null} />
+      {values.profiles.length === 0 && (
+        <Banner
+          tone="brand"
+          icon="list-outline"
+          title={t('catalog.editor.emptyTitle')}
+          message={t('catalog.editor.emptyMessage')}
+        />
+      )}
     </>
   );
 
@@ -64,13 +71,6 @@ export function SeriesEditor({ edit, onSaved }: Props) {
           constantNames={listConstantNames(values.constants)}
           onRulePress={setTarget}
           header={header}
-          emptyState={
-            <EmptyState
-              icon="list-outline"
-              title={t('catalog.editor.emptyTitle')}
-              message={t('catalog.editor.emptyMessage')}
-            />
-          }
           footer={
             <SeriesTableFooter
               values={values}

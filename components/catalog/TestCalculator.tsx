@@ -5,6 +5,7 @@ import { OpeningDrawing } from '@/components/drawing/OpeningDrawing';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { CardSectionList } from '@/components/ui/CardSectionList';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import type { SeriesRules } from '@/domain/cut-list/calculateCutList';
 import { formatCalculationError } from '@/domain/cut-list/calculationError';
 import { findLayoutErrors } from '@/domain/cut-list/findLayoutErrors';
@@ -12,6 +13,7 @@ import { listWorkingLines, type WorkingLine } from '@/domain/series/listWorkingL
 import type { SampleSeries } from '@/domain/series/sampleOpening';
 import { parseTestOpening, type TestInput } from '@/domain/series/testInput';
 import type { TestForm } from '@/hooks/catalog/useTestForm';
+import { useIsTablet } from '@/hooks/useIsTablet';
 
 import { GroupHeading } from './GroupHeading';
 import { TestInputCard } from './TestInputCard';
@@ -23,6 +25,7 @@ type Props = { form: TestForm; series: TestedSeries };
 
 export function TestCalculator({ form, series }: Props) {
   const { t } = useTranslation();
+  const isTablet = useIsTablet();
   const input = useWatch({ control: form.control, compute: (current: TestInput) => current });
   const opening = parseTestOpening(t, input, series);
   const layoutErrors = opening ? findLayoutErrors(opening, series) : [];
@@ -31,6 +34,7 @@ export function TestCalculator({ form, series }: Props) {
 
   const header = (
     <>
+      {isTablet && <SectionHeading title={t('catalog.views.calculator')} />}
       <TestInputCard form={form} series={series} />
       {layoutErrors.map((error, index) => (
         <Banner key={index} tone="error" message={formatCalculationError(t, error)} />

@@ -10,7 +10,7 @@ export type CalculationInput = Measurements & { qty?: number };
 export type SeriesRules = Pick<Series, 'constants' | 'profiles' | 'pane_rules'>;
 
 /** When `errors` is not empty, `pieces` and `panes` are: a partial list would be cut as if whole. */
-export type CutList = { pieces: CalculatedPiece[]; panes: Pane[]; errors: CalculationError[] };
+type CutList = { pieces: CalculatedPiece[]; panes: Pane[]; errors: CalculationError[] };
 
 /** Lists the pieces in the series' profile order, and the panes by pane number. */
 export function calculateCutList(opening: CalculationInput, series: SeriesRules): CutList {

@@ -7,7 +7,7 @@ import type { Series } from '@/types/records';
 import { appliesToCell, type ScopedRule } from './scopes';
 
 /** One application of a profile or pane rule, with the values that its formulas see. */
-export type Repetition = {
+type Repetition = {
   variables: Variables;
   pane_number: number;
   section_index: number | null;

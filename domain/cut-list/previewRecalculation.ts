@@ -6,7 +6,7 @@ import { groupBy } from '@/utils/groupBy';
 import { recalculateOpening } from './calculateOpening';
 import { listChangedLengths, type PieceChange } from './listChangedLengths';
 
-export type PaneChange = { pane_number: number; before: Pane[]; after: Pane[] };
+type PaneChange = { pane_number: number; before: Pane[]; after: Pane[] };
 
 export type RecalculationPreview = {
   opening: Opening;

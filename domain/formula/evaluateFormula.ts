@@ -2,7 +2,7 @@ import { compileFormula } from './compileFormula';
 import type { FormulaError, FormulaErrorCode } from './formulaError';
 import { isCellVariable, isSectionWidthVariable, type Variables } from './names';
 
-export type FormulaResult = { value: number; error: null } | { value: null; error: FormulaError };
+type FormulaResult = { value: number; error: null } | { value: null; error: FormulaError };
 
 /** Gives a finite, unrounded number or an error. No `formula` makes it throw. */
 export function evaluateFormula(formula: string, variables: Variables): FormulaResult {

@@ -6,7 +6,7 @@ import { normalizeSearchText } from '@/utils/normalizeSearchText';
 
 import { describeCells, describeSeries } from './describeSeries';
 
-export type CatalogGroup = { title: string; seriesList: Series[] };
+type CatalogGroup = { title: string; seriesList: Series[] };
 
 export function isTemplate(series: Series): boolean {
   return series.source === 'official' && series.manufacturer === null;

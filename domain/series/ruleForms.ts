@@ -15,7 +15,7 @@ import { type FormulaValidator, validateLength, validateQuantity } from './valid
 
 export type ProfileFields = Omit<Profile, 'id'>;
 export type ProfileFormValues = z.input<ReturnType<typeof buildProfileSchema>>;
-export type PaneRuleFormValues = z.input<ReturnType<typeof buildPaneRuleSchema>>;
+type PaneRuleFormValues = z.input<ReturnType<typeof buildPaneRuleSchema>>;
 type RolePreset = Pick<ProfileFormValues, 'repetition' | 'qty_formula' | 'angle_deg' | 'side'>;
 
 export const PROFILE_ROLES: ProfileRole[] = [

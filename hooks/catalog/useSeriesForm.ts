@@ -10,7 +10,7 @@ import {
 } from '@/domain/series/seriesForm';
 import type { PaneRule, Profile } from '@/types/records';
 
-export type SeriesForm = UseFormReturn<SeriesFormValues, unknown, SeriesContent>;
+type SeriesForm = UseFormReturn<SeriesFormValues, unknown, SeriesContent>;
 
 export type RuleList<Rule> = {
   /** Replaces the rule at `index`, or appends one if `index` is past the end. */

@@ -29,5 +29,5 @@ export function getVisibleText(page: Page, text: string | RegExp) {
 }
 
 export async function waitUntilSynced(page: Page) {
-  await expect(getVisibleText(page, 'Synced')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Sync status: Synced' })).toBeVisible();
 }

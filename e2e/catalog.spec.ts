@@ -5,7 +5,13 @@ import { buildProfile, buildSeries } from '@/test/factories';
 import { fillProfile, openSeries, startBlankSeries } from './support/catalog';
 import { expect, test } from './support/fixtures';
 import { getButton, getField } from './support/locators';
-import { getVisibleText, openProject, openTab, signIn } from './support/navigation';
+import {
+  getVisibleText,
+  openProject,
+  openTab,
+  signIn,
+  waitUntilSynced,
+} from './support/navigation';
 import { addOpening } from './support/openingEditor';
 
 const S28_TABLE = [
@@ -56,7 +62,7 @@ test('acceptance 2: a custom series whose frame formula is W gives a frame piece
   await openTab(page, 'Cutting list');
 
   expect(await listRows(page, 'W1')).toEqual(['Frame: 1200 mm, 45°/45°, quantity 2']);
-  await expect(getButton(page, 'Sync status: Synced')).toBeVisible();
+  await waitUntilSynced(page);
 });
 
 test('the SODAL S-28 table, entered from blank, gives the cutting list of the official series', async ({
@@ -98,7 +104,7 @@ test('the SODAL S-28 table, entered from blank, gives the cutting list of the of
   ]);
   await page.getByRole('radio', { name: 'Glass' }).click();
   expect(await listRows(page, 'W2')).toEqual(['Pane 1: 493 by 829 mm, quantity 2']);
-  await expect(getButton(page, 'Sync status: Synced')).toBeVisible();
+  await waitUntilSynced(page);
 });
 
 test('the formula keys insert at the cursor, between typed characters', async ({
@@ -145,7 +151,7 @@ test.describe('a series in use', () => {
     await openTab(page, 'Cutting list');
 
     await expect(page.getByRole('row', { name: 'Frame, W1: 1175 mm' })).toBeVisible();
-    await expect(getButton(page, 'Sync status: Synced')).toBeVisible();
+    await waitUntilSynced(page);
   });
 
   test('can be deleted without changing a cutting list', async ({ page }) => {
@@ -157,6 +163,6 @@ test.describe('a series in use', () => {
     await openProject(page, 'Ground floor', 'Cutting list');
 
     expect(await listRows(page, 'W1')).toEqual(['Frame: 1190 mm, 90°/90°, quantity 2']);
-    await expect(getButton(page, 'Sync status: Synced')).toBeVisible();
+    await waitUntilSynced(page);
   });
 });

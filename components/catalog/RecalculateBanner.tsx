@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
@@ -7,18 +8,22 @@ import { useCanWrite } from '@/hooks/useCanWrite';
 import type { Opening } from '@/types/records';
 
 type Props = {
-  openings: readonly Pick<Opening, 'series_id' | 'series_version'>[];
+  openings: readonly Opening[];
   onPress: () => void;
 };
 
-/** Offers Recalculate if the series of any of `openings` has a newer version. */
+/** Offers Recalculate if the series of any of `openings` has changed since its calculation. */
 export function RecalculateBanner({ openings, onPress }: Props) {
   const { t } = useTranslation();
   const canRecalculate = useCanWrite('opening');
-  const { data: seriesList = [] } = useSeriesList();
-  const count = openings.filter((opening) =>
-    seriesList.some((series) => isCalculationOutdated(opening, series)),
-  ).length;
+  const { data: seriesList } = useSeriesList();
+  const count = useMemo(
+    () =>
+      openings.filter((opening) =>
+        seriesList?.some((series) => isCalculationOutdated(opening, series)),
+      ).length,
+    [openings, seriesList],
+  );
 
   if (count === 0 || !canRecalculate) return null;
   return (

@@ -37,11 +37,18 @@ export function calculateOpening<Input extends CalculationInput>(
   };
 }
 
-export function isCalculationOutdated(
-  opening: Pick<Opening, 'series_id' | 'series_version'>,
-  series: Pick<Series, 'id' | 'version'>,
-): boolean {
-  return opening.series_id === series.id && opening.series_version < series.version;
+export function isCalculationOutdated(opening: Opening, series: Series): boolean {
+  if (opening.series_id !== series.id) return false;
+  if (opening.series_version < series.version) return true;
+  // Two offline devices can each edit a company series, and the edit that wins may not have the
+  // higher version number. Only the results tell an opening of the losing edit apart.
+  const mayBeOfLosingEdit = series.source === 'custom' && opening.series_version > 1;
+  return mayBeOfLosingEdit && hasDifferentResults(opening, series);
+}
+
+function hasDifferentResults(opening: Opening, series: Series): boolean {
+  const { pieces, panes } = calculateCutList(opening, series);
+  return !dequal(pieces, listPiecesWithoutIds(opening)) || !dequal(panes, opening.panes);
 }
 
 /** Like calculateOpening, but pieces that come out identical keep their ids, checks and stage. */

@@ -17,7 +17,7 @@ export type BarView = Omit<Bar, 'pieces'> & {
   pieces: PieceView[];
 };
 
-export type OutdatedReason = 'opening_changed' | 'offcut_taken' | 'planned_again';
+type OutdatedReason = 'opening_changed' | 'offcut_taken' | 'planned_again';
 
 export type PlanView = Pick<PieceGroup, 'roles' | 'supplierName'> & {
   plan: BarPlan;
@@ -35,7 +35,7 @@ export type ProjectPlans = {
 };
 
 /** The id of the plan that reserved or consumed each offcut, by offcut id. */
-export type OffcutHolders = ReadonlyMap<string, string | null>;
+type OffcutHolders = ReadonlyMap<string, string | null>;
 
 /** Joins a project's saved plans with its openings, and finds the plans that are out of date. */
 export function buildProjectPlans(

@@ -16,6 +16,7 @@ import {
   type PieceSeed,
   recalculate,
 } from '@/test/barPlanFactories';
+import { chunk } from '@/utils/chunk';
 
 const MITRED = { angle_deg: 45, end_angle_deg: 45 } as const;
 
@@ -158,8 +159,10 @@ test('problems', async ({ page, company }) => {
 
 test('a long run', async ({ page, company }) => {
   const pieces = Array.from({ length: 500 }, (_, index): PieceSeed => [1600 + 3 * index, 40]);
-  await openBarPlanTab(page, company, buildWorkshopProject(pieces).records);
-  await getButton(page, 'Plan bars').click();
+  await openBarPlanTab(page, company, buildWorkshopProject(...chunk(pieces, 10)).records);
+  await getButton(page, 'All openings').click();
+  await captureWhenVisible(page, 'Openings to plan', 'bar-plan-many-openings');
+  await getButton(page, 'Plan 50 openings').click();
   await captureWhenVisible(page, 'Finding the fewest bars…', 'bar-plan-progress');
   await captureWhenVisible(page, 'Start cutting', 'bar-plan-many-bars');
 });

@@ -4,7 +4,7 @@ import { checkSawPiece, getSawPieces, openBarPlanTab, planBars } from './support
 import { downloadDocument, printPdfPages } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { confirmDialog, getButton, getField } from './support/locators';
-import { getVisibleText, openProject, openTab } from './support/navigation';
+import { getVisibleText, openProject, openTab, waitUntilSynced } from './support/navigation';
 
 test('acceptance 6: 2 x 2900 from 6000 with kerf 4 give one bar, offcut 192 and 3.2 % waste', async ({
   page,
@@ -90,7 +90,7 @@ test('Recut unchecks the piece and plans it from the rest of its bar', async ({
   await expect(getSawPieces(page).and(page.getByRole('checkbox', { checked: false }))).toHaveCount(
     3,
   );
-  await expect(getButton(page, 'Sync status: Synced')).toBeVisible();
+  await waitUntilSynced(page);
 });
 
 test('field case 3: cuts from a stock offcut, which leaves the stock at its first cut', async ({
@@ -113,7 +113,7 @@ test('field case 3: cuts from a stock offcut, which leaves the stock at its firs
 
   await getButton(page, 'Offcut stock').click();
   await expect(getVisibleText(page, 'No offcuts in stock')).toBeVisible();
-  await expect(getButton(page, 'Sync status: Synced')).toBeVisible();
+  await waitUntilSynced(page);
 });
 
 test('keeps one offcut when two offline devices both keep it', async ({
@@ -138,7 +138,7 @@ test('keeps one offcut when two offline devices both keep it', async ({
   }
   for (const device of [workshopPage, page]) {
     await device.context().setOffline(false);
-    await expect(getButton(device, 'Sync status: Synced')).toBeVisible();
+    await waitUntilSynced(device);
   }
 
   await getButton(page, 'Offcut stock').click();

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -19,7 +19,8 @@ import { PlanDocumentsRow } from './PlanDocumentsRow';
 import { PlanHeader } from './PlanHeader';
 import { PlanningProgress } from './PlanningProgress';
 import { PlanNotices } from './PlanNotices';
-import { PlanSettingsBar } from './PlanSettingsBar';
+import { type PlanSheetName, PlanSheets } from './PlanSheets';
+import { SettingChips } from './SettingChips';
 import { SummaryCard } from './SummaryCard';
 import { usePlanControls } from './usePlanControls';
 
@@ -38,6 +39,7 @@ function buildListGroup(view: PlanView) {
 export function BarPlanContent({ state, onOpenSaw, onOpenOffcuts }: Props) {
   const { t } = useTranslation();
   const controls = usePlanControls(state);
+  const [openSheet, setOpenSheet] = useState<PlanSheetName | null>(null);
   const { checkedKeys, minimumOffcutMm } = state;
   const { views } = state.projectPlans;
   const groups = useMemo(() => views.map(buildListGroup), [views]);
@@ -55,7 +57,11 @@ export function BarPlanContent({ state, onOpenSaw, onOpenOffcuts }: Props) {
           <>
             {summary && <SummaryCard summary={summary} />}
             <PlanNotices state={state} controls={controls} />
-            <PlanSettingsBar state={state} controls={controls} />
+            <SettingChips
+              projectPlans={state.projectPlans}
+              controls={controls}
+              onOpenSheet={setOpenSheet}
+            />
             {summary && <PlanDocumentsRow state={state} />}
             {summary && summary.orderLines.length > 0 && <OrderCard lines={summary.orderLines} />}
           </>
@@ -83,6 +89,12 @@ export function BarPlanContent({ state, onOpenSaw, onOpenOffcuts }: Props) {
         }
       />
       <CuttingActions state={state} onStartCutting={onOpenSaw} />
+      <PlanSheets
+        state={state}
+        controls={controls}
+        openSheet={openSheet}
+        onClose={() => setOpenSheet(null)}
+      />
     </>
   );
 }

@@ -4,49 +4,51 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { spacing } from '@/constants/theme';
-import type { PieceGroup } from '@/domain/bar-plan/planGroups';
-import { getStockLength, type PlanSettings } from '@/domain/bar-plan/planSettings';
-import type { Opening } from '@/types/records';
+import { listPlannableOpenings } from '@/domain/bar-plan/planRequests';
+import { getStockLength } from '@/domain/bar-plan/planSettings';
+import type { ProjectPlans } from '@/domain/bar-plan/planViews';
+
+import type { PlanSheetName } from './PlanSheets';
+import type { PlanControls } from './usePlanControls';
 
 type Props = {
-  pieceGroups: readonly PieceGroup[];
-  openings: readonly Opening[];
-  settings: PlanSettings;
-  openingIds: ReadonlySet<string>;
-  onEditSettings: () => void;
-  onChooseOpenings: () => void;
-  onToggleOffcuts: () => void;
-  /** Omit while there is no plan. With a plan, the chips keep to one line to leave room for it. */
-  onReplan?: () => void;
+  projectPlans: ProjectPlans;
+  controls: PlanControls;
+  onOpenSheet: (name: PlanSheetName) => void;
 };
 
-export function SettingChips({ pieceGroups, openings, settings, openingIds, ...actions }: Props) {
+/** Once there is a plan, the chips keep to one line to leave room for it. */
+export function SettingChips({ projectPlans, controls, onOpenSheet }: Props) {
   const { t } = useTranslation();
+  const { settings, openingIds, applySettings, planOpenings } = controls;
+  const hasPlans = projectPlans.views.length > 0;
   const [length, ...otherLengths] = new Set(
-    pieceGroups.map(({ group }) => getStockLength(settings, group)),
+    projectPlans.pieceGroups.map(({ group }) => getStockLength(settings, group)),
   );
+  const lengthLabel =
+    length && otherLengths.length === 0
+      ? t('barPlan.chips.barLength', { length })
+      : t('barPlan.chips.barLengths');
+  const openings = listPlannableOpenings(projectPlans);
   const chosen = openings.filter(({ id }) => openingIds.has(id)).length;
-  const total = openings.length;
+  const openingsLabel =
+    chosen === openings.length
+      ? t('barPlan.chips.allOpenings')
+      : t('barPlan.chips.someOpenings', { chosen, total: openings.length });
+  const editSettings = () => onOpenSheet('settings');
 
   return (
     <View style={styles.row}>
-      <ChipRow isScrollable={!!actions.onReplan}>
-        <Chip
-          label={
-            length && otherLengths.length === 0
-              ? t('barPlan.chips.barLength', { length })
-              : t('barPlan.chips.barLengths')
-          }
-          onPress={actions.onEditSettings}
-        />
+      <ChipRow isScrollable={hasPlans}>
+        <Chip label={lengthLabel} onPress={editSettings} />
         <Chip
           label={t('barPlan.chips.kerf', { length: settings.kerf_mm })}
-          onPress={actions.onEditSettings}
+          onPress={editSettings}
         />
         {settings.end_trim_mm > 0 && (
           <Chip
             label={t('barPlan.chips.endTrim', { length: settings.end_trim_mm })}
-            onPress={actions.onEditSettings}
+            onPress={editSettings}
           />
         )}
         <Chip
@@ -54,18 +56,15 @@ export function SettingChips({ pieceGroups, openings, settings, openingIds, ...a
           icon={settings.usesOffcuts ? 'checkmark' : undefined}
           label={t('barPlan.chips.useOffcuts')}
           isSelected={settings.usesOffcuts}
-          onPress={actions.onToggleOffcuts}
+          onPress={() => applySettings({ ...settings, usesOffcuts: !settings.usesOffcuts })}
         />
-        <Chip
-          label={
-            chosen === total
-              ? t('barPlan.chips.allOpenings')
-              : t('barPlan.chips.someOpenings', { chosen, total })
-          }
-          onPress={actions.onChooseOpenings}
-        />
-        {actions.onReplan && (
-          <Chip icon="refresh" label={t('barPlan.chips.planAgain')} onPress={actions.onReplan} />
+        <Chip label={openingsLabel} onPress={() => onOpenSheet('openings')} />
+        {hasPlans && (
+          <Chip
+            icon="refresh"
+            label={t('barPlan.chips.planAgain')}
+            onPress={() => planOpenings(openingIds)}
+          />
         )}
         <View style={styles.endMargin} />
       </ChipRow>

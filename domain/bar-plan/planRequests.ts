@@ -62,6 +62,10 @@ export function isReplacingStartedPlan(
   return replacedViews.some((view) => view.bars.some((bar) => isBarStarted(bar, checkedKeys)));
 }
 
+export function listPlannableOpenings({ openings }: ProjectPlans): Opening[] {
+  return openings.filter((opening) => opening.cut_pieces.length > 0);
+}
+
 export function getOpeningIds(views: readonly PlanView[]): Set<string> {
   return new Set(views.flatMap(({ plan }) => plan.parts.map((part) => part.opening_id)));
 }

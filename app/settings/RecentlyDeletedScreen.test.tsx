@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildClient, buildOpening, buildProject } from '@/test/factories';
+import { buildClient, buildOpening, buildProject, buildSeries } from '@/test/factories';
 import { pressButton } from '@/test/formActions';
 import { renderApp } from '@/test/renderApp';
 
@@ -37,6 +37,16 @@ test('lists an opening of a deleted project only once the project is restored', 
 
   await pressButton('Restore Ground floor');
   expect(await screen.findByText('W1 · Kitchen')).toBeVisible();
+});
+
+test('restores a company series', async () => {
+  const series = buildSeries();
+  const { store } = await renderApp({ records: [['series', series]], route });
+  await act(() => store.transaction((tx) => tx.remove('series', series.id)));
+  await pressButton('Restore Workshop 50');
+
+  expect(await screen.findByText('Nothing has been deleted')).toBeVisible();
+  expect(await store.get('series', series.id)).toEqual(series);
 });
 
 test('offers the workshop role no Restore', async () => {

@@ -8,7 +8,6 @@ import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { colors } from '@/constants/theme';
-import { formatSize } from '@/domain/opening/formatOpening';
 import { formatDay } from '@/domain/projects/formatDay';
 import { useCanWrite } from '@/hooks/useCanWrite';
 import type { DeletedItem } from '@/services/database/repositories/deletedItems';
@@ -20,21 +19,26 @@ const PICTURE_SIZE = 52;
 export function DeletedItemCard({ item, onRestore }: Props) {
   const { t } = useTranslation();
   const canRestore = useCanWrite(item.type);
-  const { name, parentName, opening } = item;
+  const { name, detail, opening } = item;
   return (
     <Card style={styles.card}>
       {opening ? (
         <OpeningThumbnail opening={opening} width={PICTURE_SIZE} height={PICTURE_SIZE} />
       ) : (
-        <IconDisc icon="business-outline" size={PICTURE_SIZE} />
+        <IconDisc
+          icon={item.type === 'series' ? 'library-outline' : 'business-outline'}
+          size={PICTURE_SIZE}
+        />
       )}
       <View style={layoutStyles.fill}>
         <AppText variant="subheading" numberOfLines={2}>
           {name}
         </AppText>
-        <AppText variant="detail" numberOfLines={2}>
-          {opening ? `${formatSize(opening)} · ${parentName}` : parentName}
-        </AppText>
+        {!!detail && (
+          <AppText variant="detail" numberOfLines={2}>
+            {detail}
+          </AppText>
+        )}
         <AppText variant="caption" color={colors.secondaryText}>
           {t('projects.deleted.deletedBy', {
             day: formatDay(t, item.deletedAt),

@@ -13,6 +13,8 @@ from tests.support.factories import JPEG, create_id
 
 PASSWORD = "correct horse"
 _SSL_CONTEXT = httpx.create_ssl_context()
+# uvicorn closes a connection after 5 idle seconds; reusing one at that moment would fail.
+_CONNECTION_LIMITS = httpx.Limits(keepalive_expiry=2)
 
 
 class Device(httpx.Client):
@@ -20,7 +22,12 @@ class Device(httpx.Client):
         # Its own forwarded address gives each device its own rate limits.
         headers = {"X-Forwarded-For": f"2001:db8::{secrets.token_hex(2)}:{secrets.token_hex(2)}"}
         super().__init__(
-            base_url=base_url, headers=headers, timeout=60, verify=ssl_context, trust_env=False
+            base_url=base_url,
+            headers=headers,
+            timeout=60,
+            verify=ssl_context,
+            trust_env=False,
+            limits=_CONNECTION_LIMITS,
         )
         self.ssl_context = ssl_context
         self.tokens = None

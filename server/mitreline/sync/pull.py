@@ -10,7 +10,8 @@ from sqlalchemy.orm import Session
 from mitreline.errors import ApiError
 from mitreline.schemas import MIN_TIMESTAMP
 from mitreline.sync.models import DatabaseEpoch
-from mitreline.sync.reader import VERSIONS, VersionRow, build_records
+from mitreline.sync.reader import VERSIONS, VersionRow
+from mitreline.sync.record_cache import load_records
 from mitreline.sync.schemas import PullResponse
 from mitreline.sync.tables import TYPES_PARENTS_FIRST
 from mitreline.team.models import Company
@@ -31,7 +32,7 @@ def read_page(session: Session, company_id: UUID, since: datetime | None) -> Pul
     cursor = page_end or sync_timestamp
     versions.sort(key=lambda version: TYPES_PARENTS_FIRST.index(version.type))
     return PullResponse(
-        records=build_records(session, company_id, versions),
+        records=load_records(session, company_id, versions),
         cursor=cursor,
         has_more=cursor < sync_timestamp,
         remaining_count=None if since else _count_changes(session, company_id, cursor),

@@ -2,6 +2,8 @@
 
 from typing import NamedTuple
 
+from sqlalchemy.orm import Session
+
 from mitreline.auth.dependencies import Caller
 from mitreline.sync.parsing import InvalidRecord
 from mitreline.sync.permissions import can_write
@@ -24,15 +26,15 @@ class _Decision(NamedTuple):
 
 
 def apply_push(
-    writer: RecordWriter, caller: Caller, items: list[SyncRecord | InvalidRecord]
+    session: Session, caller: Caller, items: list[SyncRecord | InvalidRecord]
 ) -> PushOutcome:
     """Write the winning records, and return one result per item, in the order of items."""
     keys = [item.key if isinstance(item, InvalidRecord) else get_key(item) for item in items]
-    batch = _Batch(writer, caller, items, {key for key in keys if key})
+    batch = _Batch(session, caller, items, {key for key in keys if key})
 
     indexes = sorted(range(len(items)), key=lambda index: _get_type_order(items[index]))
     decisions = {index: batch.resolve_item(items[index]) for index in indexes}
-    writer.write_records(batch.changed_records.values())
+    batch.writer.write_records(batch.changed_records.values())
 
     results = [
         PushResult(
@@ -52,18 +54,21 @@ class _Batch:
 
     def __init__(
         self,
-        writer: RecordWriter,
+        session: Session,
         caller: Caller,
         items: list[SyncRecord | InvalidRecord],
         keys: set[RecordKey],
     ) -> None:
         records = [item for item in items if not isinstance(item, InvalidRecord)]
         self.caller = caller
-        self.current_records = read_records(writer.session, caller.company_id, keys)
-        self.changed_records: dict[RecordKey, SyncRecord] = {}
-        self.official_keys = list_official_keys(writer.session)
-        self.valid_targets = find_valid_targets(writer.session, caller.company_id, records)
+        # A record is never erased, so these reads need not hold the company's lock.
+        self.official_keys = list_official_keys(session)
+        self.valid_targets = find_valid_targets(session, caller.company_id, records)
         self.valid_targets |= self.official_keys
+
+        self.writer = RecordWriter(session, caller.company_id)
+        self.current_records = read_records(session, caller.company_id, keys)
+        self.changed_records: dict[RecordKey, SyncRecord] = {}
 
     def resolve_item(self, item: SyncRecord | InvalidRecord) -> _Decision:
         if isinstance(item, InvalidRecord):
@@ -82,7 +87,6 @@ class _Batch:
             return _Decision("rejected", RecordError(code="invalid_reference", message=message))
 
         self.current_records[key] = self.changed_records[key] = item
-        self.valid_targets.add(key)
         return _Decision("applied")
 
     def _set_server_fields(self, record: SyncRecord, stored: SyncRecord | None) -> None:
@@ -105,7 +109,7 @@ class _Batch:
 
     def _find_reference_problem(self, record: SyncRecord) -> str | None:
         for key in list_references(record):
-            if key not in self.valid_targets:
+            if key not in self.valid_targets and key not in self.current_records:
                 return f"The company has no {key.type} with id {key.id}."
         return None
 

@@ -8,7 +8,6 @@ from mitreline.sync.parsing import parse_record
 from mitreline.sync.pull import read_page
 from mitreline.sync.push import apply_push
 from mitreline.sync.schemas import PullResponse, PushRequest, PushResponse
-from mitreline.sync.writer import RecordWriter
 
 router = APIRouter(prefix="/sync", tags=["sync"])
 
@@ -18,7 +17,7 @@ def push_records(body: PushRequest, caller: AnyMember) -> PushResponse:
     """Apply records by last write wins, and return the stored version of each."""
     items = [parse_record(item) for item in body.records]
     with begin_transaction() as session:
-        outcome = apply_push(RecordWriter(session, caller.company_id), caller, items)
+        outcome = apply_push(session, caller, items)
     if outcome.has_changes:
         publish_change(caller.company_id)
     return PushResponse(results=outcome.results)

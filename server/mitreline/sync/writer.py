@@ -7,7 +7,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Executable, Table, delete, func, update
+from sqlalchemy import JSON, Executable, Table, bindparam, delete, func, select, text, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -64,7 +64,7 @@ class RecordWriter:
             return
         names = tuple(name for name in rows[0] if name in table.c)
         values = [{name: row[name] for name in names} for row in rows]
-        self.session.execute(_build_upsert(table, names), values)
+        self.session.execute(_build_upsert(table, names), {"rows": values})
 
     def _replace_children(self, child_table: ChildTable, parents: list[_Row]) -> None:
         table, parent_column = child_table
@@ -75,13 +75,17 @@ class RecordWriter:
             for parent in parents
             for index, item in enumerate(parent[table.name])
         ]
-        if rows:
-            self.session.execute(insert(table), rows)
+        self._upsert_rows(table, rows)
 
 
 @cache
 def _build_upsert(table: Table, names: tuple[str, ...]) -> Executable:
-    statement = insert(table)
+    """Build an upsert whose parameter rows is a JSON array: one round trip for any row count."""
+    row_type = text(f"NULL::{table.name}")
+    rows = func.json_populate_recordset(row_type, bindparam("rows", type_=JSON)).table_valued(
+        *names
+    )
+    statement = insert(table).from_select(names, select(rows))
     updates = {name: statement.excluded[name] for name in names if name not in table.primary_key}
     return statement.on_conflict_do_update(index_elements=table.primary_key, set_=updates)
 

@@ -118,3 +118,11 @@ def test_pull_reports_new_database_epoch(admin, deployment):
 
 def test_malformed_cursor_is_refused(admin):
     assert get_error(admin.get("/sync/pull?since=yesterday")) == (422, "invalid_request")
+
+
+def test_pull_returns_edit_of_record_that_was_pulled_before(admin, records):
+    admin.pull_records()
+
+    admin.save_records(edit_record(records["client"], name="New"))
+
+    assert admin.pull_records()[records["client"]["id"]]["data"]["name"] == "New"

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.device import get_error, get_rejection
+from tests.support.device import get_error, get_rejection, run_concurrently
 from tests.support.factories import (
     CREATED,
     EARLIER,
@@ -142,3 +142,22 @@ def test_push_of_501_records_is_refused(admin):
 
     assert get_error(response) == (422, "invalid_request")
     assert response.json()["fields"] == ["records"]
+
+
+@pytest.mark.parametrize(
+    "name", ['Baño; "Ñ" \\ 😀', "'); DROP TABLE clients; --", "null", '{"a": 1}']
+)
+def test_text_is_stored_unchanged(admin, name):
+    client = build_client(name)
+
+    admin.save_records(client)
+
+    assert admin.pull_records()[client["id"]]["data"]["name"] == name
+
+
+def test_concurrent_repeats_of_one_push_are_all_applied(admin):
+    records = build_record_set().values()
+
+    pushes = run_concurrently(*[lambda: admin.push_records(*records)] * 4)
+
+    assert {result["status"] for results in pushes for result in results} == {"applied"}

@@ -11,6 +11,6 @@ export async function fillField(label: string, text: string) {
 
 /** Presses a button of the sheet or dialog that opened last. */
 export function pressModalButton(name: string) {
-  const modal = screen.UNSAFE_getAllByType(Modal).findLast(({ props }) => props.visible);
+  const modal = screen.UNSAFE_getAllByType(Modal).findLast(({ props }) => props.visible !== false);
   fireEvent.press(within(modal).getByRole('button', { name }));
 }

@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Modal, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 /** Chooses an option of a SelectField: through the wheel on iOS, and the dialog on Android. */
 export async function selectOption(label: string, optionLabel: string) {
@@ -10,13 +10,10 @@ export async function selectOption(label: string, optionLabel: string) {
     .find(({ props }) => props.accessibilityLabel === label);
   const item = picker.props.children.flat().find((child) => child?.props?.label === optionLabel);
   await act(async () => picker.props.onValueChange(item.props.value));
-  if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  if (Platform.OS === 'ios')
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Done' })));
 }
 
-/** Presses an ActionSheet row. Jest's Modal never reports its dismissal, so this does it for iOS. */
 export async function chooseSheetAction(label: string) {
-  const row = screen.getByRole('button', { name: label });
-  const modal = screen.UNSAFE_getAllByType(Modal).findLast(({ props }) => props.visible);
-  await act(async () => fireEvent.press(row));
-  if (Platform.OS === 'ios') await act(async () => modal.props.onDismiss());
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: label })));
 }

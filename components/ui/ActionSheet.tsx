@@ -1,9 +1,9 @@
-import { useState } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
+import { useActionAfterDismissal } from './useActionAfterDismissal';
 
 export type SheetAction = {
   label: string;
@@ -17,24 +17,17 @@ type Props = { visible: boolean; title: string; actions: SheetAction[]; onClose:
 
 /** A sheet of actions. It closes before the chosen action runs. */
 export function ActionSheet({ visible, title, actions, onClose }: Props) {
-  const [pendingAction, setPendingAction] = useState<SheetAction | null>(null);
+  const { isDismissing, runAfterDismissal, onDismiss } = useActionAfterDismissal();
 
-  function runAction(action: SheetAction): void {
-    setPendingAction(null);
-    onClose();
-    action.onPress();
+  function chooseAction(action: SheetAction): void {
+    runAfterDismissal(() => {
+      onClose();
+      action.onPress();
+    });
   }
 
-  // iOS cannot present the action's own dialog or share sheet until this modal is dismissed.
-  const chooseAction = Platform.OS === 'ios' ? setPendingAction : runAction;
-
   return (
-    <Sheet
-      visible={visible && !pendingAction}
-      title={title}
-      onClose={onClose}
-      onDismiss={() => pendingAction && runAction(pendingAction)}
-    >
+    <Sheet visible={visible && !isDismissing} title={title} onClose={onClose} onDismiss={onDismiss}>
       <View>
         {actions.map((action) => (
           <ListRow

@@ -10,6 +10,7 @@ import { ButtonRow } from './ButtonRow';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Overlay } from './Overlay';
+import { useActionAfterDismissal } from './useActionAfterDismissal';
 
 export type Confirmation = {
   title: string;
@@ -36,8 +37,10 @@ export function ConfirmDialog({
   onCancel,
 }: Props) {
   const { t } = useTranslation();
+  const { isDismissing, runAfterDismissal, onDismiss } = useActionAfterDismissal();
+  const cancelDialog = () => runAfterDismissal(onCancel);
   return (
-    <Overlay visible onClose={onCancel} position="center">
+    <Overlay visible={!isDismissing} onClose={cancelDialog} onDismiss={onDismiss} position="center">
       <View role="alertdialog" aria-label={title} style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
           <View style={styles.icon}>
@@ -55,12 +58,12 @@ export function ConfirmDialog({
           <Button
             variant="outline"
             label={cancelLabel ?? t('common.actions.cancel')}
-            onPress={onCancel}
+            onPress={cancelDialog}
           />
           <Button
             variant={isDestructive ? 'danger' : 'primary'}
             label={confirmLabel}
-            onPress={onConfirm}
+            onPress={() => runAfterDismissal(onConfirm)}
           />
         </ButtonRow>
       </View>

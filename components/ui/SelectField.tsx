@@ -36,7 +36,8 @@ export function SelectField<Value extends string | number>({
   ...fieldProps
 }: Props<Value>) {
   const { t } = useTranslation();
-  const [isWheelVisible, setIsWheelVisible] = useState(false);
+  // The option that the iOS wheel rests on, or null while the wheel is closed.
+  const [wheelIndex, setWheelIndex] = useState<number | null>(null);
   const { label, error } = fieldProps;
   const selectedIndex = options.findIndex((option) => option.value === value);
   const selectedLabel = options[selectedIndex]?.label;
@@ -47,9 +48,21 @@ export function SelectField<Value extends string | number>({
     if (option && index !== selectedIndex) onChange(option.value);
   }
 
+  /** A wheel that is closed while it spins reports its position afterwards. */
+  function moveToOption(index: number): void {
+    if (wheelIndex === null) selectOption(index);
+    else setWheelIndex(index);
+  }
+
   function openWheel(): void {
     Keyboard.dismiss();
-    setIsWheelVisible(true);
+    setWheelIndex(selectedIndex);
+  }
+
+  /** Only the last position counts, since a change of type or series resets other fields. */
+  function closeWheel(): void {
+    setWheelIndex(null);
+    selectOption(wheelIndex ?? selectedIndex);
   }
 
   const box = (
@@ -78,8 +91,8 @@ export function SelectField<Value extends string | number>({
       accessibilityLabel={label}
       prompt={label}
       enabled={!disabled}
-      selectedValue={String(selectedIndex)}
-      onValueChange={(index) => selectOption(Number(index))}
+      selectedValue={String(wheelIndex ?? selectedIndex)}
+      onValueChange={(index) => moveToOption(Number(index))}
       itemStyle={styles.wheelItem}
       style={!isIos && styles.invisiblePicker}
     >
@@ -114,13 +127,11 @@ export function SelectField<Value extends string | number>({
         {box}
       </Touchable>
       <Sheet
-        visible={isWheelVisible}
+        visible={wheelIndex !== null}
         title={label}
-        onClose={() => setIsWheelVisible(false)}
+        onClose={closeWheel}
         isScrollable={false}
-        footer={
-          <Button label={t('common.actions.done')} onPress={() => setIsWheelVisible(false)} />
-        }
+        footer={<Button label={t('common.actions.done')} onPress={closeWheel} />}
       >
         {picker}
       </Sheet>

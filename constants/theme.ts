@@ -57,6 +57,7 @@ export const sizes = {
   formMaxWidth: 640,
   contentMaxWidth: 1100,
   tabletMinWidth: 768,
+  phoneMaxShortSide: 500,
 } as const;
 
 export const typography = {

@@ -5,12 +5,13 @@ import { SignInScreen } from '@/app/auth/SignInScreen';
 import { SignUpScreen } from '@/app/auth/SignUpScreen';
 
 import type { AuthRoutes } from './routes';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator<AuthRoutes>();
 
 export function AuthNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="SignUp" component={SignUpScreen} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />

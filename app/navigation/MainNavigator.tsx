@@ -18,17 +18,23 @@ import { SawScreen } from '@/app/workshop/SawScreen';
 import { HomeTabs } from './HomeTabs';
 import { ProjectTabs } from './ProjectTabs';
 import type { MainRoutes } from './routes';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator<MainRoutes>();
 
 export function MainNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="Project" component={ProjectTabs} />
       <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
       <Stack.Screen name="OpeningEditor" component={OpeningEditorScreen} />
-      <Stack.Screen name="DrawingViewer" component={DrawingViewerScreen} />
+      {/* From iOS 26 a swipe anywhere goes back by default, which would take over the pan. */}
+      <Stack.Screen
+        name="DrawingViewer"
+        component={DrawingViewerScreen}
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="SurveyReview" component={SurveyReviewScreen} />
       {/* A stroke that starts at the edge must not swipe back. */}
       <Stack.Screen

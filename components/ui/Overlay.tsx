@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/theme';
+import { useIsPhone } from '@/hooks/useIsPhone';
 
 type Props = {
   visible: boolean;
@@ -18,6 +19,7 @@ type Props = {
 /** The modal backdrop that sheets and dialogs share. Its content stays above the keyboard. */
 export function Overlay({ visible, onClose, onDismiss, position, children }: Props) {
   const insets = useSafeAreaInsets();
+  const isPhone = useIsPhone();
   return (
     <Modal
       visible={visible}
@@ -25,11 +27,18 @@ export function Overlay({ visible, onClose, onDismiss, position, children }: Pro
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      supportedOrientations={
+        isPhone ? ['portrait'] : ['portrait', 'portrait-upside-down', 'landscape']
+      }
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom inset, which a bottom sheet already leaves free.
+        keyboardVerticalOffset={position === 'bottom' ? -insets.bottom : 0}
+        style={styles.backdrop}
+      >
         <Pressable
           accessible={false}
           aria-hidden

@@ -55,6 +55,8 @@ export function CardSectionList<Row, ListGroup extends Group<Row>>({
       ListEmptyComponent={emptyState}
       stickySectionHeadersEnabled={false}
       initialNumToRender={24}
+      // Also applies to a sheet rendered in `header`, whose taps this list would otherwise capture.
+      keyboardShouldPersistTaps="handled"
       {...(isForm && FORM_PROPS)}
       contentContainerStyle={[layoutStyles.wideContent, styles.content]}
     />

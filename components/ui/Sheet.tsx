@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, shadows, sizes, spacing } from '@/constants/theme';
@@ -9,6 +9,7 @@ import { useIsTablet } from '@/hooks/useIsTablet';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { SheetScrollView } from './SheetScrollView';
 
 type Props = {
   visible: boolean;
@@ -53,13 +54,9 @@ export function Sheet({
           <IconButton icon="close" label={t('common.actions.close')} onPress={onClose} />
         </View>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.body}
-            contentContainerStyle={styles.content}
-          >
+          <SheetScrollView style={styles.body} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </SheetScrollView>
         ) : (
           <View style={[styles.body, styles.content]}>{children}</View>
         )}

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, shadows, sizes, spacing } from '@/constants/theme';
@@ -51,7 +52,8 @@ function ToastView({
   }
 
   return (
-    <View
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
       style={[
         styles.container,
         { bottom: insets.bottom + BOTTOM_OFFSET },
@@ -71,7 +73,7 @@ function ToastView({
           </Touchable>
         )}
       </View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

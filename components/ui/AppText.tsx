@@ -8,7 +8,7 @@ type Props = TextProps & {
   isCentered?: boolean;
 };
 
-/** Beyond this scale a four-digit measurement no longer fits its field on a small phone. */
+/** Beyond this scale a row of buttons or table cells no longer fits a small phone. */
 export const MAX_FONT_SCALE = 1.6;
 
 export function AppText({

@@ -6,6 +6,7 @@ import { radii, spacing, type Tone, tones } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 type Props = {
   tone: Tone;
@@ -27,10 +28,12 @@ const TONE_ICONS: Record<Tone, IconName> = {
 
 export function Banner({ tone, title, message, icon = TONE_ICONS[tone], action, children }: Props) {
   const { foreground, background } = tones[tone];
+  const isError = tone === 'error';
+  useAnnouncement(isError ? (title ?? message) : undefined);
   return (
     <View
-      role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? undefined : 'polite'}
       style={[styles.banner, { backgroundColor: background, borderColor: `${foreground}33` }]}
     >
       <Icon name={icon} color={foreground} />

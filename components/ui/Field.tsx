@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 export type FieldProps = {
   label: string;
@@ -25,6 +26,7 @@ export function Field({
   style,
   children,
 }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && (
@@ -34,7 +36,7 @@ export function Field({
       )}
       {children}
       {!!error && (
-        <AppText variant="caption" color={colors.error} role="alert" aria-live="polite">
+        <AppText variant="caption" color={colors.error} role="alert">
           {error}
         </AppText>
       )}

@@ -10,7 +10,8 @@ export function LoadingState() {
       <ActivityIndicator
         size="large"
         color={colors.orange}
-        aria-label={t('common.states.loading')}
+        accessible
+        accessibilityLabel={t('common.states.loading')}
       />
     </View>
   );

@@ -1,4 +1,5 @@
 import { type ReactNode, type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { colors, sizes, spacing, typography } from '@/constants/theme';
@@ -22,6 +23,8 @@ const MEASUREMENT_PROPS = {
   keyboardType: 'number-pad',
   returnKeyType: 'next',
   selectTextOnFocus: true,
+  // The figures are large already, and beyond this scale four digits overflow the narrowest field.
+  maxFontSizeMultiplier: 1.3,
 } as const;
 
 export function TextField({
@@ -36,10 +39,12 @@ export function TextField({
   isMeasurement,
   onFocus,
   onBlur,
-  ...inputProps
+  ...otherProps
 }: TextFieldProps) {
+  const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
-  const { readOnly, multiline } = inputProps;
+  const inputProps = { ...(isMeasurement && MEASUREMENT_PROPS), ...otherProps };
+  const { readOnly, multiline, returnKeyType } = inputProps;
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
       <View
@@ -57,7 +62,10 @@ export function TextField({
           accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondaryText}
-          {...(isMeasurement && MEASUREMENT_PROPS)}
+          // An iOS number pad has no return key. Without this label its substitute is in English.
+          inputAccessoryViewButtonLabel={t(
+            returnKeyType === 'next' ? 'common.actions.next' : 'common.actions.done',
+          )}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
@@ -74,7 +82,12 @@ export function TextField({
           ]}
         />
         {!!unit && (
-          <AppText variant="caption" color={colors.secondaryText} aria-hidden>
+          <AppText
+            variant="caption"
+            color={colors.secondaryText}
+            allowFontScaling={false}
+            aria-hidden
+          >
             {unit}
           </AppText>
         )}

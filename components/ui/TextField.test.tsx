@@ -1,0 +1,24 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { renderComponent } from '@/test/renderComponent';
+
+import { TextField } from './TextField';
+
+test('announces its error with its label', () => {
+  renderComponent(<TextField label="Width" error="Enter 200 to 6000" />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Width: Enter 200 to 6000',
+  );
+});
+
+test.each([
+  [{ isMeasurement: true }, 'Next'],
+  [{ isMeasurement: true, returnKeyType: 'done' }, 'Done'],
+  [{ keyboardType: 'number-pad' }, 'Done'],
+])('with %j labels the key above the iOS number pad %s', (props, expected) => {
+  renderComponent(<TextField label="Width" {...props} />);
+
+  expect(screen.getByLabelText('Width')).toHaveProp('inputAccessoryViewButtonLabel', expected);
+});

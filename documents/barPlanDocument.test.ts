@@ -33,6 +33,16 @@ it('field case 6: prints 12 x 1400 as one layout "× 3" with an offcut of 384, a
   expect(labelsText.match(/1400/g)).toHaveLength(12);
 });
 
+it('states how many pieces of identical bars are already cut', async () => {
+  const workshop = await createPlannedWorkshop([[1400, 12]]);
+  const [view] = (await workshop.getState()).views;
+  await workshop.checkPieces(...view.bars[0].pieces);
+
+  const { planText } = await renderDocuments(workshop);
+
+  expect(planText).toContain('4 × 1400 90°/90° W1 ✓ 4 of 12 cut');
+});
+
 it('puts the reference, length, angles, profile and bar on a label', async () => {
   const { labelsText } = await renderDocuments(
     await createPlannedWorkshop([[1400, 1, { angle_deg: 45 }]]),

@@ -85,7 +85,7 @@ export function renderBarLayout(
       ${shapes.offcut && html`<path d="${shapes.offcut.pathData}" fill="${colors.track}" stroke="${colors.inputBorder}" stroke-dasharray="3 2" />`}
       ${pieces}
     </svg>
-    <p class="cuts">${renderCuts(layout)}</p>
+    <p class="cuts">${renderCuts(t, layout, checkedKeys)}</p>
   </div>`;
 }
 
@@ -105,16 +105,19 @@ function renderPiece(shape: BarShape, label: string): Html {
     />${doesTextFit(label, FONT_SIZE, shape) && text}`;
 }
 
-function renderCuts(layout: BarLayout): Html[] {
+/** A plan may be printed again mid-job, so each cut states how many of its pieces are checked. */
+function renderCuts(t: TFunction, layout: BarLayout, checkedKeys: CheckedKeys): Html[] {
   const piecesByCut = groupBy(
     layout.flatMap((bar) => bar.pieces),
     getCutKey,
   );
-  return [...piecesByCut.values()].map(
-    (pieces) =>
-      html`<span
-        ><b>${pieces.length / layout.length} × ${pieces[0].length_mm}</b> ${formatAngles(pieces[0])}
-        <span class="muted">${formatRefs(pieces)}</span></span
-      >`,
-  );
+  return [...piecesByCut.values()].map((pieces) => {
+    const checked = pieces.filter(({ key }) => checkedKeys.has(key)).length;
+    const progress = t('production.checklist.partlyCut', { checked, total: pieces.length });
+    return html`<span
+      ><b>${pieces.length / layout.length} × ${pieces[0].length_mm}</b> ${formatAngles(pieces[0])}
+      <span class="muted">${formatRefs(pieces)}</span>
+      ${checked > 0 && html`<b>✓ ${progress}</b>`}</span
+    >`;
+  });
 }

@@ -21,10 +21,10 @@ type Content = {
 const BYTE_ORDER_MARK = '\uFEFF';
 
 /**
- * Text that a spreadsheet would run as a formula or convert to a date, such as the glazing 4/12/4.
- * Papa Parse prefixes it with an apostrophe. Numbers are never escaped.
+ * Text that a spreadsheet would run as a formula, or convert to a date or a different number, such
+ * as 4/12/4, 1.10 or 0812. Papa Parse prefixes it with an apostrophe. Numbers are never escaped.
  */
-const MISREAD_TEXT_PATTERN = /^[=+\-@\t\r]|^\d{1,2}([/-]\d{1,2}){1,2}$/;
+const MISREAD_TEXT_PATTERN = /^[=+\-@\t\r]|^\d{1,2}([/-]\d{1,2}){1,2}$|^\d+([.,]\d+)+$|^0\d+$/;
 
 export function buildCsvDocument(context: DocumentContext, content: Content): CsvDocument {
   const { t, hasDecimalComma } = context;

@@ -25,3 +25,11 @@ test('the CSV has bare sizes, and a glazing that no spreadsheet reads as a date'
     'W2,,1,,,,Glazing not specified,No size: the series has no rule for it',
   ]);
 });
+
+test.each(['1.10', '4.4.2', '012'])(
+  'field case 11: the reference %s stays text in the CSV',
+  (ref) => {
+    const { text } = buildGlassListCsv(buildDocumentContext(), [buildOpening({ ref })]);
+    expect(text).toContain(`\r\n"'${ref}",`);
+  },
+);

@@ -20,6 +20,14 @@ export type PlanRequest = {
   miscutPiece?: PieceView;
 };
 
+export function isPlanFinished(view: PlanView, checkedKeys: CheckedKeys): boolean {
+  return (
+    isCurrent(view) &&
+    view.oversizeParts.length === 0 &&
+    view.bars.every((bar) => isBarFinished(bar, checkedKeys))
+  );
+}
+
 /** Replaces the unfinished plans of the openings. Plans that hold only other openings stay. */
 export function buildOpeningsRequest(
   { views }: ProjectPlans,
@@ -27,12 +35,10 @@ export function buildOpeningsRequest(
   openingIds: ReadonlySet<string>,
   settings: PlanSettings,
 ): PlanRequest {
-  const isFinished = (view: PlanView) =>
-    isCurrent(view) &&
-    view.oversizeParts.length === 0 &&
-    view.bars.every((bar) => isBarFinished(bar, checkedKeys));
   const replacedViews = views.filter(
-    (view) => !isFinished(view) && view.plan.parts.some((part) => openingIds.has(part.opening_id)),
+    (view) =>
+      !isPlanFinished(view, checkedKeys) &&
+      view.plan.parts.some((part) => openingIds.has(part.opening_id)),
   );
   return { openingIds, replacedViews, settings };
 }

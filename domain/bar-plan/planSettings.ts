@@ -1,4 +1,5 @@
 import type { BarPlan, PlanGroup } from '@/types/records';
+import { groupBy } from '@/utils/groupBy';
 
 import type { SawSettings } from './cutRules';
 import { getGroupKey } from './planGroups';
@@ -20,17 +21,19 @@ export function getStockLength(settings: PlanSettings, group: PlanGroup): number
   );
 }
 
-/** Gives the settings that `plans` were made with, or the defaults if there are none. */
+/** Gives the settings of each group's newest plan, or the defaults if `plans` is empty. */
 export function getSavedSettings(plans: readonly BarPlan[], defaultKerfMm: number): PlanSettings {
-  const newestFirst = sortNewestFirst(plans);
-  const stockLengths = new Set(plans.map((plan) => plan.stock_length_mm));
+  const plansByGroup = groupBy(sortNewestFirst(plans), (plan) => getGroupKey(plan.group));
+  const newestFirst = Array.from(plansByGroup.values(), ([newestPlan]) => newestPlan);
+  const stockLengths = new Set(newestFirst.map((plan) => plan.stock_length_mm));
   const overriddenPlans = newestFirst.filter(
     (plan) => plan.stock_length_mm !== plan.group.stock_length_mm,
   );
   const sharedLength = stockLengths.size === 1 ? overriddenPlans[0]?.stock_length_mm : undefined;
-  const groupEntries = overriddenPlans
-    .reverse()
-    .map((plan) => [getGroupKey(plan.group), plan.stock_length_mm]);
+  const groupEntries = overriddenPlans.map((plan) => [
+    getGroupKey(plan.group),
+    plan.stock_length_mm,
+  ]);
   return {
     kerf_mm: newestFirst[0]?.kerf_mm ?? defaultKerfMm,
     end_trim_mm: newestFirst[0]?.end_trim_mm ?? 0,

@@ -1,7 +1,7 @@
 import { createTestWorkshop } from '@/test/createTestWorkshop';
 
 import { getKeptLength } from './offcutRules';
-import { getSavedSettings } from './planSettings';
+import { getSavedSettings, getStockLength } from './planSettings';
 import { summarizePlans } from './planSummary';
 
 async function getSummary(workshop) {
@@ -80,4 +80,12 @@ it('reads the settings back from the saved plans', async () => {
       4,
     ),
   ).toMatchObject(settings);
+});
+
+it("takes a group's stock length from its newest plan", async () => {
+  const workshop = await createTestWorkshop([[1000, 1]]);
+  const [{ plan }] = await workshop.planOpenings();
+  const olderPlan = { ...plan, stock_length_mm: 6500, created_at: '2020-01-01T00:00:00.000Z' };
+
+  expect(getStockLength(getSavedSettings([olderPlan, plan], 4), plan.group)).toBe(6000);
 });

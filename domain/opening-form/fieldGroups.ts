@@ -7,7 +7,7 @@ import {
 } from './formValues';
 
 /** The optional measurements, which the form shows on request. */
-export const FIELD_GROUPS = {
+const FIELD_GROUPS = {
   readings: [...WIDTH_READING_FIELDS, ...HEIGHT_READING_FIELDS],
   diagonals: DIAGONAL_FIELDS,
   gaps: GAP_FIELDS,

@@ -36,16 +36,20 @@ export type OpeningFormValues = Record<MeasurementField | 'qty', string> &
     | 'notes'
   > & { sections: SectionValues[] };
 
-/** The records that supply the form's defaults and options. */
-export type OpeningFormContext = {
-  /** The project's openings, in measuring order. */
-  openings: Opening[];
+export type OpeningFormOptions = {
   series: Series[];
-  /** The deleted series that `openings` still reference. */
+  /** An opening keeps its series after that is deleted, and can still be calculated with it. */
   deletedSeries: Series[];
   variants: Variant[];
   defaultViewSide: Side;
 };
+
+/** `openings` are the project's, in measuring order. They supply a new opening's defaults. */
+export type OpeningFormContext = OpeningFormOptions & { openings: Opening[] };
+
+export function findSeries(options: OpeningFormOptions, seriesId: string): Series | null {
+  return [...options.series, ...options.deletedSeries].find(({ id }) => id === seriesId) ?? null;
+}
 
 export const BLANK_GAPS = { gap_left_mm: '', gap_right_mm: '', gap_top_mm: '', gap_bottom_mm: '' };
 

@@ -31,7 +31,8 @@ export function isSameReference(first: string, second: string): boolean {
   return normalizeReference(first) === normalizeReference(second);
 }
 
-function normalizeReference(reference: string): string {
+/** "W1", "w1" and "W 1" would be confused on a label, so they count as one reference. */
+export function normalizeReference(reference: string): string {
   return reference.replace(/\s/g, '').toLowerCase();
 }
 

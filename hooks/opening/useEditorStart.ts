@@ -11,9 +11,10 @@ import {
   type OpeningDraft,
 } from '@/domain/opening-form/openingDraft';
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
+import { useOpeningsWithVariants } from '@/hooks/projects/useOpeningsWithVariants';
 import { useCanWrite } from '@/hooks/useCanWrite';
 import { getOpeningDraft } from '@/services/database/repositories/openingDrafts';
-import { getOpeningFormContext } from '@/services/database/repositories/openings';
+import { getOpeningFormOptions } from '@/services/database/repositories/openings';
 
 /** `context` follows the database. `draft` is fixed once it exists, so a sync never replaces it. */
 export type EditorStart = { context: OpeningFormContext; draft: OpeningDraft };
@@ -25,26 +26,28 @@ export function useEditorStart(target: EditorTarget): Result {
   const { t } = useTranslation();
   const { createId } = useDeviceServices();
   const { member } = useSession();
-  const contextQuery = useDatabaseQuery(['openingFormContext', target.projectId], (reader) =>
-    getOpeningFormContext(reader, target.projectId, member.company_id),
+  const openingsQuery = useOpeningsWithVariants(target.projectId);
+  const optionsQuery = useDatabaseQuery(['openingFormOptions', target.projectId], (reader) =>
+    getOpeningFormOptions(reader, target.projectId, member.company_id),
   );
   const storedDraftQuery = useStoredDraft(target.openingId);
+  const queries = [openingsQuery, optionsQuery, storedDraftQuery];
   const [draft, setDraft] = useState<OpeningDraft | null>(null);
 
-  const context = contextQuery.data;
-  const isLoaded = context !== undefined && storedDraftQuery.isSuccess;
-  if (isLoaded && !draft) {
+  const openings = openingsQuery.data?.map((item) => item.opening);
+  const context = openings && optionsQuery.data && { ...optionsQuery.data, openings };
+  // The openings are cached for the Openings tab, and are outdated while they are refetched.
+  const isCurrent = queries.every((query) => query.isSuccess && !query.isFetching);
+  if (context && isCurrent && !draft) {
     const firstDraft = storedDraftQuery.data ?? createDraft(target, { t, context, createId });
     if (firstDraft) setDraft(firstDraft);
   }
 
+  const emptyResult = isCurrent ? null : undefined;
   return {
-    data: isLoaded ? draft && { context, draft } : undefined,
-    isError: contextQuery.isError || storedDraftQuery.isError,
-    refetch() {
-      void contextQuery.refetch();
-      void storedDraftQuery.refetch();
-    },
+    data: context && draft ? { context, draft } : emptyResult,
+    isError: queries.some((query) => query.isError),
+    refetch: () => queries.forEach((query) => void query.refetch()),
   };
 }
 

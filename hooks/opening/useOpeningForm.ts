@@ -6,7 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { calculateCutList } from '@/domain/cut-list/calculateCutList';
 import { hasCalculationInputChanged } from '@/domain/cut-list/hasCalculationInputChanged';
 import { buildOpeningSchema, type OpeningInput } from '@/domain/opening-form/formSchema';
-import type { OpeningFormContext, OpeningFormValues } from '@/domain/opening-form/formValues';
+import {
+  findSeries,
+  type OpeningFormContext,
+  type OpeningFormValues,
+} from '@/domain/opening-form/formValues';
 import { createPreviewBuilder, type OpeningPreview } from '@/domain/opening-form/previewOpening';
 import { useCanWrite } from '@/hooks/useCanWrite';
 import type { CalculationError, Opening, Series } from '@/types/records';
@@ -44,8 +48,7 @@ export function useOpeningForm(
     if (formState.isSubmitted) void trigger();
   }, [values, formState.isSubmitted, trigger]);
 
-  const series =
-    [...context.series, ...context.deletedSeries].find(({ id }) => id === values.series_id) ?? null;
+  const series = findSeries(context, values.series_id);
   const preview = useMemo(() => buildPreview(values), [buildPreview, values]);
   const calculationErrors = useMemo(() => {
     const input = schema.safeParse(values).data;

@@ -1,38 +1,34 @@
 import { listChangedLengths, type PieceChange } from '@/domain/cut-list/listChangedLengths';
 import type { MediaChanges } from '@/domain/media/mediaChanges';
 import { applyInput, type OpeningEdit } from '@/domain/opening-form/applyInput';
-import type { OpeningFormContext } from '@/domain/opening-form/formValues';
+import type { OpeningFormOptions } from '@/domain/opening-form/formValues';
 import { filterCurrentChecks } from '@/domain/production/pieceChecks';
 import type { RecordReader } from '@/services/database/recordReader';
 import { toEntity } from '@/services/database/recordRows';
 import type { RecordStore } from '@/services/database/recordStore';
-import type { Opening, Series } from '@/types/records';
+import type { Opening } from '@/types/records';
 
+import { listDeletedRecords } from './deletedRecords';
 import { saveMediaChanges } from './media';
 import { deleteOpeningDraft } from './openingDrafts';
-import { listOpeningsWithVariants } from './projectOpenings';
 import { listSeries } from './series';
 import { getVariantUsage } from './variants';
 
 /** What saving an edit does to the pieces that the workshop has checked. */
 export type CheckReset = { checkedCount: number; changes: PieceChange[] };
 
-export async function getOpeningFormContext(
+export async function getOpeningFormOptions(
   reader: RecordReader,
   projectId: string,
   companyId: string,
-): Promise<OpeningFormContext> {
-  const openings = (await listOpeningsWithVariants(reader, projectId)).map((item) => item.opening);
+): Promise<OpeningFormOptions> {
   const series = await listSeries(reader);
-  const deletedSeries: Series[] = [];
-  for (const id of new Set(openings.map((opening) => opening.series_id))) {
-    const record = await reader.getRecord('series', id);
-    if (record?.deleted_at) deletedSeries.push(toEntity(record));
-  }
+  const deletedRecords = await listDeletedRecords(reader, 'series');
+  const deletedSeries = deletedRecords.map(({ id, data }) => ({ ...data, id }));
   const { variants } = await getVariantUsage(reader, projectId);
   const company = await reader.get('company', companyId);
   const defaultViewSide = company?.default_view_side ?? 'internal';
-  return { openings, series, deletedSeries, variants, defaultViewSide };
+  return { series, deletedSeries, variants, defaultViewSide };
 }
 
 /** Includes a deleted opening, which saving restores. */

@@ -18,7 +18,7 @@ type Props = {
 };
 
 /** The drawing's share of the window height. */
-const DRAWING_HEIGHT_RATIOS = { phone: 0.2, tablet: 0.5 };
+const DRAWING_HEIGHT_RATIOS = { phone: 0.2, tablet: 0.55 };
 
 /** Lets a dragged section scroll the form. The two libraries name the same ref type differently. */
 const ReorderableScrollView = ScrollViewContainer as ComponentProps<
@@ -43,9 +43,11 @@ export function EditorPanes({ scrollRef, renderDrawing, children }: Props) {
       <FormScrollView
         ref={scrollRef}
         ScrollViewComponent={ReorderableScrollView}
-        stickyHeaderIndices={isTablet || isKeyboardVisible ? undefined : [0]}
+        stickyHeaderIndices={[isTablet || isKeyboardVisible ? 0 : 1]}
         contentContainerStyle={styles.scrollContent}
       >
+        {/* Sticks in place of the drawing: with no sticky child, ScrollView loses its offset. */}
+        <View />
         {!isTablet && <View style={styles.topPane}>{drawing}</View>}
         <View style={layoutStyles.narrowContent}>{children}</View>
       </FormScrollView>

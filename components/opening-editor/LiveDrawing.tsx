@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { OpeningDrawing } from '@/components/drawing/OpeningDrawing';
 import { OpeningThumbnail } from '@/components/drawing/OpeningThumbnail';
@@ -9,32 +8,17 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing } from '@/constants/theme';
 import { describeDrawing } from '@/domain/drawing/describeOpening';
-import { formatOpeningTitle } from '@/domain/opening/formatOpening';
-import type { OpeningEditor } from '@/hooks/opening/useOpeningEditor';
+import type { OpeningPreview } from '@/domain/opening-form/previewOpening';
 
-import { DrawingModal } from './DrawingModal';
-
-type Props = {
-  editor: OpeningEditor;
-  height: number;
-  /** The viewer shows and prints the saved version, so it is used only while nothing has changed. */
-  onOpenViewer: (openingId: string) => void;
-};
+type Props = { preview: OpeningPreview; height: number; onPress: () => void };
 
 const SKETCH_WIDTH = 300;
+const ICON_SIZE = 18;
 
 /** The dimensioned drawing, or a sketch of the style until the sizes are valid. */
-export function LiveDrawing({ editor: { form, hasChanges }, height, onOpenViewer }: Props) {
+export function LiveDrawing({ preview, height, onPress }: Props) {
   const { t } = useTranslation();
-  const [isEnlarged, setIsEnlarged] = useState(false);
-  const { measurements, opening, sketch } = form.preview;
-
-  function enlargeDrawing(): void {
-    Keyboard.dismiss();
-    if (form.stored && !hasChanges) onOpenViewer(form.stored.id);
-    else setIsEnlarged(true);
-  }
-
+  const { measurements, opening, sketch } = preview;
   if (!opening) {
     return (
       <View style={styles.sketch}>
@@ -46,29 +30,21 @@ export function LiveDrawing({ editor: { form, hasChanges }, height, onOpenViewer
     );
   }
   return (
-    <>
-      <Touchable
-        aria-label={t('opening.drawing.enlarge')}
-        accessibilityHint={describeDrawing(t, opening)}
-        onPress={enlargeDrawing}
-      >
-        <OpeningDrawing opening={opening} height={height} />
-        <View style={styles.icon}>
-          <Icon name="expand-outline" size={18} color={colors.orangeText} />
-        </View>
-      </Touchable>
-      {isEnlarged && (
-        <DrawingModal
-          title={formatOpeningTitle(form.values)}
-          opening={opening}
-          onClose={() => setIsEnlarged(false)}
-        />
-      )}
-    </>
+    <Touchable
+      aria-label={t('opening.drawing.enlarge')}
+      accessibilityHint={describeDrawing(t, opening)}
+      onPress={onPress}
+    >
+      <OpeningDrawing opening={opening} height={height} />
+      <View style={[styles.icon, { top: height - ICON_SIZE }]}>
+        <Icon name="expand-outline" size={ICON_SIZE} color={colors.orangeText} />
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   sketch: { alignItems: 'center', gap: spacing.xs },
-  icon: { position: 'absolute', top: 0, left: -spacing.sm },
+  // The corner between the two dimension chains is always empty.
+  icon: { position: 'absolute', right: 0 },
 });

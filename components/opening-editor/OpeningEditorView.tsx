@@ -27,6 +27,7 @@ import { MeasurementsCard } from './MeasurementsCard';
 import { ProductCard } from './ProductCard';
 import { ReferenceCard } from './ReferenceCard';
 import { useCheckResetConfirmation } from './useCheckResetConfirmation';
+import { useEnlargedDrawing } from './useEnlargedDrawing';
 
 type Props = {
   start: EditorStart;
@@ -41,6 +42,7 @@ export function OpeningEditorView({ start, onClose, onOpenDrawing, onRecalculate
   const { form, media } = editor;
   const { openingId } = editor.draft;
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const { enlargeDrawing, drawingModal } = useEnlargedDrawing(editor, onOpenDrawing);
   const { confirmCheckReset, checkResetDialog } = useCheckResetConfirmation();
   const { saveAndClose, saveAndStartNext, isWriting } = useSaveOpening(editor, {
     confirmCheckReset,
@@ -75,7 +77,7 @@ export function OpeningEditorView({ start, onClose, onOpenDrawing, onRecalculate
       <EditorPanes
         scrollRef={scrollRef}
         renderDrawing={(height) => (
-          <LiveDrawing editor={editor} height={height} onOpenViewer={onOpenDrawing} />
+          <LiveDrawing preview={form.preview} height={height} onPress={enlargeDrawing} />
         )}
       >
         <EditorNotices
@@ -110,6 +112,7 @@ export function OpeningEditorView({ start, onClose, onOpenDrawing, onRecalculate
           </ButtonRow>
         </Footer>
       )}
+      {drawingModal}
       {checkResetDialog}
       {guard.discardDialog}
     </Screen>

@@ -11,7 +11,7 @@ import { spacing } from '@/constants/theme';
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import { changeSeries, changeType } from '@/domain/opening-form/changeProduct';
 import { describeSideEffects } from '@/domain/opening-form/describeSideEffects';
-import type { OpeningFormValues } from '@/domain/opening-form/formValues';
+import { findSeries, type OpeningFormValues } from '@/domain/opening-form/formValues';
 import { listSeriesOptions, listTypeOptions } from '@/domain/opening-form/productOptions';
 import type { OpeningForm } from '@/hooks/opening/useOpeningForm';
 
@@ -29,9 +29,7 @@ export function ProductCard({ form }: { form: OpeningForm }) {
   }
 
   function selectSeries(seriesId: string): void {
-    const selected = [...context.series, ...context.deletedSeries].find(
-      ({ id }) => id === seriesId,
-    );
+    const selected = findSeries(context, seriesId);
     if (selected) applyValues(changeSeries(values, selected));
   }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -57,13 +57,14 @@ export function ReferenceCard({ form }: { form: OpeningForm }) {
       {rooms.length > 0 && (
         <ChipRow isScrollable>
           {rooms.map((room) => (
-            <Chip
-              key={room}
-              role="radio"
-              label={room}
-              isSelected={room === values.room}
-              onPress={() => form.setValue('room', room)}
-            />
+            <View key={room} style={styles.suggestion}>
+              <Chip
+                role="radio"
+                label={room}
+                isSelected={room === values.room}
+                onPress={() => form.setValue('room', room)}
+              />
+            </View>
           ))}
         </ChipRow>
       )}
@@ -76,4 +77,5 @@ const styles = StyleSheet.create({
   reference: { flex: 3 },
   room: { flex: 5 },
   quantity: { flex: 2 },
+  suggestion: { maxWidth: 180 },
 });

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { reorderItems } from 'react-native-reorderable-list';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { Divider } from '@/components/ui/Divider';
+import { IconButton } from '@/components/ui/IconButton';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import type { SectionValues } from '@/domain/opening-form/formValues';
 import { removeSection } from '@/domain/opening-form/sectionList';
@@ -48,34 +51,36 @@ export function SectionSheet({
       onClose={onClose}
       footer={<Button label={t('common.actions.done')} onPress={onClose} />}
     >
-      {form.isReadOnly && <AppText variant="bodyStrong">{formatStyle(t, section)}</AppText>}
-      <StyleFields form={form} section={section} onChange={onSectionChange} />
-      {!form.isReadOnly && (
-        <>
-          <Divider />
-          <ChipRow>
-            <Chip
-              icon="arrow-back"
-              label={t('opening.sections.moveLeft')}
-              disabled={index === 0}
-              onPress={() => onSectionsChange(reorderItems(sections, index, index - 1))}
-            />
-            <Chip
-              icon="arrow-forward"
-              label={t('opening.sections.moveRight')}
-              disabled={index === sections.length - 1}
-              onPress={() => onSectionsChange(reorderItems(sections, index, index + 1))}
-            />
-            <Button
-              variant="dangerText"
-              icon="trash-outline"
-              label={t('common.actions.remove')}
-              disabled={sections.length === 1}
-              onPress={removeAndClose}
-            />
-          </ChipRow>
-        </>
+      {form.isReadOnly ? (
+        <AppText variant="bodyStrong">{formatStyle(t, section)}</AppText>
+      ) : (
+        <Row>
+          <View style={layoutStyles.fill}>
+            <ChipRow>
+              <Chip
+                icon="arrow-back"
+                label={t('opening.sections.moveLeft')}
+                disabled={index === 0}
+                onPress={() => onSectionsChange(reorderItems(sections, index, index - 1))}
+              />
+              <Chip
+                icon="arrow-forward"
+                label={t('opening.sections.moveRight')}
+                disabled={index === sections.length - 1}
+                onPress={() => onSectionsChange(reorderItems(sections, index, index + 1))}
+              />
+            </ChipRow>
+          </View>
+          <IconButton
+            icon="trash-outline"
+            tone="error"
+            label={t('common.actions.remove')}
+            disabled={sections.length === 1}
+            onPress={removeAndClose}
+          />
+        </Row>
       )}
+      <StyleFields form={form} section={section} onChange={onSectionChange} />
     </Sheet>
   );
 }

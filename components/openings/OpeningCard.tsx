@@ -34,7 +34,6 @@ export const OpeningCard = memo(function OpeningCard(props: Props) {
   const { opening, variant, stage, mediaCount, onOpen, onShowActions } = props;
   const measuredSize = formatMeasuredSize(t, opening);
   const [error] = opening.calculation_errors;
-  const product = [opening.series_name, variant && formatColor(t, variant)];
 
   return (
     <View style={styles.container}>
@@ -48,28 +47,18 @@ export const OpeningCard = memo(function OpeningCard(props: Props) {
           <AppText variant="label" numberOfLines={2} style={styles.title}>
             {formatOpeningTitle(opening)}
           </AppText>
-          <Row isWrapping gap={0} style={styles.size}>
+          <View style={styles.size}>
             <AppText variant="measurement">{formatSize(getFrameSize(opening))}</AppText>
             <AppText variant="caption" color={colors.secondaryText}>
               {t('opening.list.quantity', { quantity: opening.qty })}
             </AppText>
-          </Row>
+          </View>
           {!!measuredSize && (
             <AppText variant="caption" color={colors.secondaryText}>
               {measuredSize}
             </AppText>
           )}
-          <Row gap={6}>
-            {variant && <ColorSwatch color={variant.color} />}
-            <AppText
-              variant="caption"
-              color={colors.secondaryText}
-              numberOfLines={2}
-              style={layoutStyles.shrink}
-            >
-              {product.filter(Boolean).join(' · ')}
-            </AppText>
-          </Row>
+          <ProductLine opening={opening} variant={variant} />
           <Row isWrapping gap={6} style={styles.badges}>
             {error ? (
               <Badge
@@ -104,12 +93,32 @@ export const OpeningCard = memo(function OpeningCard(props: Props) {
   );
 });
 
+/** The series name is shortened first, so that the colour stays in view. */
+function ProductLine({ opening, variant }: OpeningWithVariant) {
+  const { t } = useTranslation();
+  const textProps = { variant: 'caption', color: colors.secondaryText, numberOfLines: 1 } as const;
+  return (
+    <Row gap={spacing.xs}>
+      {variant && <ColorSwatch color={variant.color} />}
+      <AppText {...textProps} style={layoutStyles.shrink}>
+        {opening.series_name}
+      </AppText>
+      {variant && (
+        <AppText {...textProps} style={styles.color}>
+          {`· ${formatColor(t, variant)}`}
+        </AppText>
+      )}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
   card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1, gap: 2, alignSelf: 'flex-start' },
   title: { marginRight: spacing.xl + spacing.xs, fontWeight: '700' },
-  size: { alignItems: 'baseline', columnGap: 6 },
+  size: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  color: { maxWidth: '50%', flexShrink: 0 },
   badges: { marginTop: 2 },
   menuButton: { position: 'absolute', top: -2, right: -2 },
 });

@@ -26,7 +26,7 @@ type Props = {
 export function OpeningList({ projectId, items, header, emptyState, ...cardActions }: Props) {
   const columnCount = useIsTablet() ? 2 : 1;
   const progress = useProjectProgress(projectId).data;
-  const mediaCounts = useMediaCounts(projectId);
+  const mediaCounts = useMediaCounts(items.map((item) => item.opening.id));
   const sortedItems = useMemo(
     () => [...items].sort((first, second) => compareReferences(first.opening, second.opening)),
     [items],

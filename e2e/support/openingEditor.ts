@@ -30,9 +30,10 @@ export async function openOpeningsTab(
   seeds: OpeningSeed[] = [],
   login = company.admin,
 ) {
-  await company.addProject(seeds);
+  const project = await company.addProject(seeds);
   await signIn(page, login);
   await openProject(page);
+  return project;
 }
 
 /** The card on the Openings tab. */

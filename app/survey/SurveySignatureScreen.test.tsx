@@ -39,6 +39,12 @@ test('saves the name and the stroke', async () => {
   ]);
 });
 
+test('lists the openings that the client is confirming', async () => {
+  await openSignatureScreen();
+
+  expect(screen.getByText('1200 × 1400 mm · qty 1')).toBeOnTheScreen();
+});
+
 test('asks for a name and a signature', async () => {
   await openSignatureScreen();
 

@@ -19,8 +19,11 @@ export function PhotoStrip({ photos, onPress }: Props) {
   const listRef = useRef<FlatList<Attachment>>(null);
   const revealedCount = useRef(photos.length);
 
-  function revealNewPhoto(): void {
-    if (photos.length > revealedCount.current) listRef.current?.scrollToEnd();
+  function revealNewPhoto(contentWidth: number): void {
+    // scrollToEnd would use the length from before the new thumbnail was measured.
+    if (photos.length > revealedCount.current) {
+      listRef.current?.scrollToOffset({ offset: contentWidth });
+    }
     revealedCount.current = photos.length;
   }
 

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +9,6 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { Footer } from '@/components/ui/Footer';
-import { FormScrollView } from '@/components/ui/FormScrollView';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useUnsavedChangesGuard } from '@/components/ui/useUnsavedChangesGuard';
 import { useShowToast } from '@/contexts/ToastContext';
@@ -18,10 +18,13 @@ import type { Survey } from '@/domain/survey/survey';
 import { useSignSurvey } from '@/hooks/survey/useSignSurvey';
 
 import { SignaturePad } from './SignaturePad';
+import { SignedOpeningList } from './SignedOpeningList';
 
 type Props = { survey: Survey; onSigned: () => void };
 
-export function SignatureForm({ survey, onSigned }: Props) {
+export function SignatureForm({ survey: latestSurvey, onSigned }: Props) {
+  // The client signs what is on screen, so a change that arrives by sync is not taken in.
+  const [survey] = useState(latestSurvey);
   const { t } = useTranslation();
   const showToast = useShowToast();
   const { control, formState, getValues, handleSubmit } = useForm({
@@ -48,7 +51,7 @@ export function SignatureForm({ survey, onSigned }: Props) {
 
   return (
     <>
-      <FormScrollView>
+      <SignedOpeningList openings={survey.openings}>
         <Card>
           <AppText variant="bodyStrong">
             {t('survey.signature.statement', { count: survey.openings.length })}
@@ -70,7 +73,7 @@ export function SignatureForm({ survey, onSigned }: Props) {
             />
           </Field>
         </Card>
-      </FormScrollView>
+      </SignedOpeningList>
       <Footer>
         <ButtonRow>
           <Button

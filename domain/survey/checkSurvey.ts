@@ -47,7 +47,7 @@ function listFindings(opening: Opening, sameReferenceCount: number): Finding[] {
 }
 
 /** "W1", "w1" and "W 1" would be confused on a label, so they count as one reference. */
-function normalizeReference(reference: string): string {
+export function normalizeReference(reference: string): string {
   return reference.replace(/\s/g, '').toLowerCase();
 }
 

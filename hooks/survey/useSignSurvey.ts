@@ -1,5 +1,4 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useState } from 'react';
 
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import { hashOpenings } from '@/domain/survey/hashOpenings';
@@ -9,13 +8,11 @@ import type { Survey } from '@/domain/survey/survey';
 import { useDatabaseMutation } from '@/hooks/database/useDatabaseMutation';
 import { useShowSaveError } from '@/hooks/useShowSaveError';
 
-/** Signs `survey` as it was on the first render: the client has not seen what syncs in later. */
 export function useSignSurvey(
   survey: Survey,
   onSuccess: () => void,
 ): UseMutationResult<void, Error, SignatureFormValues> {
   const { createId } = useDeviceServices();
-  const [openings_hash] = useState(() => hashOpenings(survey.openings));
   return useDatabaseMutation(
     (store, { signer_name, strokes }: SignatureFormValues) =>
       store.transaction((tx) =>
@@ -25,7 +22,7 @@ export function useSignSurvey(
           signer_name,
           signed_at: new Date().toISOString(),
           svg_path: buildSignaturePath(strokes),
-          openings_hash,
+          openings_hash: hashOpenings(survey.openings),
         }),
       ),
     { onSuccess, onError: useShowSaveError() },

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStore } from './deviceServices';
@@ -17,8 +18,8 @@ export const expoFileStore: FileStore = {
   moveIn: (sourceUri, path) => moveIntoStore(new File(sourceUri), path),
 
   async write(path, bytes) {
-    const temporaryFile = new File(Paths.cache, `${resolveFile(path).name}.partial`);
-    temporaryFile.create({ overwrite: true });
+    const temporaryFile = new File(Paths.cache, `${randomUUID()}.partial`);
+    temporaryFile.create();
     temporaryFile.write(bytes);
     await moveIntoStore(temporaryFile, path);
   },

@@ -22,3 +22,11 @@ test.each([
 
   expect(screen.getByLabelText('Width')).toHaveProp('inputAccessoryViewButtonLabel', expected);
 });
+
+test('keeps its box as the native parent, so that Android selects no text during typing', () => {
+  renderComponent(<TextField label="Width" isMeasurement />);
+
+  expect(screen.UNSAFE_getAllByProps({ collapsable: false }).at(-1)).toContainElement(
+    screen.getByLabelText('Width'),
+  );
+});

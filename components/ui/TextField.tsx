@@ -48,6 +48,9 @@ export function TextField({
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
       <View
+        // Android selects all text the first time that a focused selectTextOnFocus input moves within
+        // its native parent, and the next digit replaces it. Inside a real parent it never moves.
+        collapsable={false}
         style={[
           controlStyles.box,
           !!trailing && styles.boxWithTrailing,

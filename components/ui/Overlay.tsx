@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/theme';
-import { useIsPhone } from '@/hooks/useIsPhone';
+
+import { ModalWindow } from './ModalWindow';
 
 type Props = {
   visible: boolean;
@@ -19,24 +20,17 @@ type Props = {
 /** The modal backdrop that sheets and dialogs share. Its content stays above the keyboard. */
 export function Overlay({ visible, onClose, onDismiss, position, children }: Props) {
   const insets = useSafeAreaInsets();
-  const isPhone = useIsPhone();
+  const safeArea = {
+    paddingTop: insets.top + spacing.xl,
+    // A bottom sheet extends under the inset and pads its own content.
+    paddingBottom: position === 'center' ? insets.bottom + spacing.xl : 0,
+  };
   return (
-    <Modal
-      visible={visible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={
-        isPhone ? ['portrait'] : ['portrait', 'portrait-upside-down', 'landscape']
-      }
-      onRequestClose={onClose}
-      onDismiss={onDismiss}
-    >
+    <ModalWindow transparent visible={visible} onClose={onClose} onDismiss={onDismiss}>
       <KeyboardAvoidingView
         behavior="padding"
-        // The keyboard covers the bottom inset, which a bottom sheet already leaves free.
-        keyboardVerticalOffset={position === 'bottom' ? -insets.bottom : 0}
+        // The keyboard covers the bottom inset, which the content already leaves free.
+        keyboardVerticalOffset={-insets.bottom}
         style={styles.backdrop}
       >
         <Pressable
@@ -46,14 +40,9 @@ export function Overlay({ visible, onClose, onDismiss, position, children }: Pro
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.content, styles[position], { paddingTop: insets.top + spacing.xl }]}
-        >
-          {children}
-        </View>
+        <View style={[styles.content, styles[position], safeArea]}>{children}</View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalWindow>
   );
 }
 
@@ -61,5 +50,5 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   content: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
   bottom: { justifyContent: 'flex-end' },
-  center: { justifyContent: 'center', padding: spacing.xl },
+  center: { justifyContent: 'center', paddingHorizontal: spacing.xl },
 });

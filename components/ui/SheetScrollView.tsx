@@ -1,8 +1,8 @@
 import { type RefObject, useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, type ScrollViewProps, TextInput, type View } from 'react-native';
 
-/** Room below the input for its error or hint. */
-const CLEARANCE = 40;
+/** Room above the input for its label, and below it for its error and a formula's keys. */
+const CLEARANCE = { top: 32, bottom: 140 };
 
 /**
  * Scrolls the focused input back into view once the keyboard has shrunk the sheet. iOS does so only
@@ -18,7 +18,10 @@ export function SheetScrollView(props: ScrollViewProps) {
       const input = TextInput.State.currentlyFocusedInput();
       if (!input || !contentRef.current) return;
       input.measureLayout(contentRef.current, (_left, top, _width, height) => {
-        const y = Math.min(top, top + height + CLEARANCE - viewport.current.height);
+        const y = Math.min(
+          top - CLEARANCE.top,
+          top + height + CLEARANCE.bottom - viewport.current.height,
+        );
         if (y > viewport.current.offset) scrollRef.current?.scrollTo({ y });
       });
     }

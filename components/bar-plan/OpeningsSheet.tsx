@@ -1,11 +1,11 @@
-import Checkbox from 'expo-checkbox';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { OpeningThumbnail } from '@/components/drawing/OpeningThumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { CheckboxIndicator } from '@/components/ui/CheckboxIndicator';
 import { Divider } from '@/components/ui/Divider';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListRow } from '@/components/ui/ListRow';
@@ -91,21 +91,8 @@ function OpeningOption({ opening, isSelected, onPress }: OptionProps) {
         title={title}
         detail={`${formatSize(getFrameSize(opening))} · ${opening.series_name}`}
         leading={<OpeningThumbnail opening={opening} width={52} height={46} />}
-        trailing={
-          <View aria-hidden style={styles.indicator}>
-            <Checkbox
-              value={isSelected}
-              color={isSelected ? colors.navy : colors.secondaryText}
-              style={styles.checkbox}
-            />
-          </View>
-        }
+        trailing={<CheckboxIndicator isChecked={isSelected} />}
       />
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
-  checkbox: { width: 26, height: 26, borderRadius: 6 },
-});

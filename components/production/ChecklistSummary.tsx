@@ -14,6 +14,7 @@ import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing } from '@/constants/theme';
 import { buildAssemblySheetPdf } from '@/documents/openingDocuments';
+import { describeDrawing } from '@/domain/drawing/describeOpening';
 import { formatSize } from '@/domain/opening/formatOpening';
 import { getFrameSize } from '@/domain/opening/getFrameSize';
 import type { OpeningWithVariant } from '@/domain/opening/openingWithVariant';
@@ -34,7 +35,11 @@ export function ChecklistSummary({ item, progress, onOpenDrawing }: Props) {
   return (
     <Card style={styles.card}>
       <View style={isTablet ? styles.stackedOverview : styles.overview}>
-        <Touchable aria-label={t('production.checklist.viewDrawing')} onPress={onOpenDrawing}>
+        <Touchable
+          aria-label={t('production.checklist.viewDrawing')}
+          accessibilityHint={describeDrawing(t, opening)}
+          onPress={onOpenDrawing}
+        >
           {isTablet ? (
             <OpeningDrawing opening={opening} height={220} />
           ) : (

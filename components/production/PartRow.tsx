@@ -1,10 +1,10 @@
-import { Checkbox } from 'expo-checkbox';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CutShape } from '@/components/drawing/CutShape';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
+import { CheckboxIndicator } from '@/components/ui/CheckboxIndicator';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing, type Tone } from '@/constants/theme';
@@ -46,12 +46,8 @@ export function PartRow({ piece, checkedCount, onChange }: Props) {
       onPress={() => onChange(!isChecked)}
       style={styles.row}
     >
-      <View aria-hidden style={styles.indicator}>
-        <Checkbox
-          value={isChecked}
-          color={isChecked ? colors.success : colors.secondaryText}
-          style={styles.checkbox}
-        />
+      <View style={styles.indicator}>
+        <CheckboxIndicator isChecked={isChecked} color={colors.success} />
       </View>
       <View style={layoutStyles.fill}>
         <AppText variant="measurement">
@@ -82,7 +78,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  indicator: { marginRight: spacing.xs, pointerEvents: 'none' },
-  checkbox: { width: 28, height: 28, borderRadius: 6 },
+  indicator: { marginRight: spacing.xs },
   side: { minWidth: 70, alignItems: 'flex-end' },
 });

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { ColorLabel } from '@/components/ui/ColorLabel';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Row } from '@/components/ui/Row';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { colors } from '@/constants/theme';
 import type { CheckedKeys } from '@/domain/bar-plan/cutProgress';
 import { describeLayout, formatBarSource } from '@/domain/bar-plan/describePlan';
@@ -17,6 +18,8 @@ type Props = { step: SawStep; checkedKeys: CheckedKeys };
 export function SawBarHeader({ step: { view, bar }, checkedKeys }: Props) {
   const { t } = useTranslation();
   const { group, end_trim_mm } = view.plan;
+  const position = t('barPlan.saw.position', { number: bar.index + 1, total: view.bars.length });
+  useAnnouncement(`${group.code}, ${position}`);
   const details = [
     formatBarSource(t, bar),
     end_trim_mm > 0 && t('barPlan.chips.endTrim', { length: end_trim_mm }),
@@ -30,8 +33,8 @@ export function SawBarHeader({ step: { view, bar }, checkedKeys }: Props) {
           </AppText>
           <ColorLabel variant={group} />
         </Row>
-        <AppText variant="heading" role="heading" aria-live="polite">
-          {t('barPlan.saw.position', { number: bar.index + 1, total: view.bars.length })}
+        <AppText variant="heading" role="heading">
+          {position}
         </AppText>
         <AppText variant="label" color={bar.source === 'new' ? colors.secondaryText : colors.info}>
           {details.filter(Boolean).join(' · ')}

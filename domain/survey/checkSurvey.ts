@@ -1,4 +1,5 @@
 import { isOutOfSquare } from '@/domain/opening/getFrameSize';
+import { normalizeReference } from '@/domain/opening-form/references';
 import type { CalculationError, Opening } from '@/types/records';
 
 export type Finding =
@@ -44,11 +45,6 @@ function listFindings(opening: Opening, sameReferenceCount: number): Finding[] {
       : null,
   ];
   return findings.filter((finding) => finding !== null);
-}
-
-/** "W1", "w1" and "W 1" would be confused on a label, so they count as one reference. */
-export function normalizeReference(reference: string): string {
-  return reference.replace(/\s/g, '').toLowerCase();
 }
 
 export function hasFittingGap(opening: Opening): boolean {

@@ -1,5 +1,6 @@
 import { buildOffcut, buildWorkshopProject, recalculate } from '@/test/barPlanFactories';
 
+import { chooseProjectAction } from './support/accountActions';
 import { checkSawPiece, getSawPieces, openBarPlanTab, planBars } from './support/barPlan';
 import { downloadDocument, printPdfPages } from './support/documents';
 import { expect, test } from './support/fixtures';
@@ -164,4 +165,21 @@ test('stops the saw when an opening is remeasured, until its group is replanned'
 
   await getButton(page, 'Replan').click();
   await expect(getButton(page, 'Start cutting')).toBeVisible();
+});
+
+test('stops the saw when another device deletes the project', async ({
+  page,
+  company,
+  openDevice,
+}) => {
+  await openBarPlanTab(page, company, buildWorkshopProject([[1400, 4]]).records);
+  await planBars(page);
+  await getButton(page, 'Start cutting').click();
+
+  const officePage = await openDevice(company.admin);
+  await openProject(officePage);
+  await chooseProjectAction(officePage, 'Delete project');
+
+  await expect(getVisibleText(page, 'This is no longer here')).toBeVisible();
+  await expect(getSawPieces(page)).toHaveCount(0);
 });

@@ -16,15 +16,23 @@ export type BarPlanState = {
   minimumOffcutMm: number;
 };
 
-type BarPlanQuery = { data: BarPlanState | undefined; isError: boolean; refetch: () => void };
+/** `data` is null once the project is deleted, so that nobody goes on cutting it. */
+type BarPlanQuery = {
+  data: BarPlanState | null | undefined;
+  isError: boolean;
+  refetch: () => void;
+};
 
 /** Checks are a query of their own, so that a tap at the saw does not reload the plans. */
 export function useBarPlanState(projectId: string): BarPlanQuery {
-  const plans = useDatabaseQuery(['projectPlans', projectId], async (reader) => ({
-    projectPlans: await getProjectPlans(reader, projectId),
-    defaultKerfMm: await getSetting(reader, 'default_kerf_mm'),
-    minimumOffcutMm: await getSetting(reader, 'minimum_offcut_mm'),
-  }));
+  const plans = useDatabaseQuery(['projectPlans', projectId], async (reader) => {
+    if (!(await reader.get('project', projectId))) return null;
+    return {
+      projectPlans: await getProjectPlans(reader, projectId),
+      defaultKerfMm: await getSetting(reader, 'default_kerf_mm'),
+      minimumOffcutMm: await getSetting(reader, 'minimum_offcut_mm'),
+    };
+  });
   const checks = useDatabaseQuery(['projectCheckedKeys', projectId], async (reader) =>
     getCheckedUnitKeys(reader, Object.keys(await getProjectProgress(reader, projectId))),
   );

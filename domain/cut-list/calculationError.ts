@@ -3,6 +3,8 @@ import type { TFunction } from 'i18next';
 import { formatNumber } from '@/domain/formula/formatFormula';
 import type { CalculationError } from '@/types/records';
 
+import { translatePieceName } from './translatePieceName';
+
 export function buildCalculationError(
   code: CalculationError['code'],
   details: Partial<CalculationError> = {},
@@ -21,7 +23,7 @@ export function buildCalculationError(
 export function formatCalculationError(t: TFunction, error: CalculationError): string {
   const message = t(`calculation.error.${error.code}`, { code: error.profile_code });
   const details = [
-    error.profile_name,
+    error.profile_name && translatePieceName(t, error.profile_name),
     error.section_index !== null && t('calculation.section', { number: error.section_index + 1 }),
     error.value !== null && formatValue(error.code, error.value),
   ].filter(Boolean);

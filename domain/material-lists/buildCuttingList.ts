@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { translatePieceName } from '@/domain/cut-list/translatePieceName';
 import type { OpeningWithVariant } from '@/domain/opening/openingWithVariant';
 import type { CutPiece, ProfileRole, Variant } from '@/types/records';
 import { groupBy } from '@/utils/groupBy';
@@ -63,5 +64,5 @@ export function formatPieceName(
   t: TFunction,
   { name, role }: Pick<CutPiece, 'name' | 'role'>,
 ): string {
-  return name || t(`common.profileRole.${role}`);
+  return translatePieceName(t, name) || t(`common.profileRole.${role}`);
 }

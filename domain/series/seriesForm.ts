@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import { FIELD_LIMITS } from '@/constants/fieldLimits';
+import { translatePieceName } from '@/domain/cut-list/translatePieceName';
 import { buildTextSchema } from '@/domain/input/fieldSchemas';
 import { listSectionKinds } from '@/domain/opening/seriesCapabilities';
 import type { HingeType, OpeningType, PaneRule, Profile, Series } from '@/types/records';
@@ -48,7 +49,11 @@ export function copySeries(
     name: t('catalog.copyName', { name: series.name }),
     material: formatMaterial(t, series.material),
     source_citation: t('catalog.copySource', { name: series.name }),
-    profiles: series.profiles.map((profile) => ({ ...profile, id: createId() })),
+    profiles: series.profiles.map((profile) => ({
+      ...profile,
+      id: createId(),
+      name: translatePieceName(t, profile.name),
+    })),
   };
 }
 

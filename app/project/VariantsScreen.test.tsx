@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { listPieceUnits } from '@/domain/production/pieceChecks';
+import { setPiecesChecked } from '@/services/database/repositories/production';
 import { buildClient, buildOpening, buildProject, buildVariant } from '@/test/factories';
 import { fillField, pressButton } from '@/test/formActions';
 import { renderApp } from '@/test/renderApp';
@@ -48,6 +50,18 @@ test('warns that a new colour applies to the openings of the variant', async () 
   await fillField('Colour', 'RAL 5010');
 
   expect(await screen.findByText(/^This changes the colour of 1 opening/)).toBeVisible();
+});
+
+test.each(['Colour', 'Finish'])('refuses a new "%s" once a piece is cut', async (label) => {
+  const { store } = await renderVariants(usedRecords);
+  await screen.findByText('White · 1 opening');
+  await act(() => setPiecesChecked(store, listPieceUnits(opening).slice(0, 1), true));
+  await pressButton(/Standard/);
+  await fillField(label, 'Bronze');
+  await pressButton('Save');
+
+  expect(await screen.findByHintText(/^Pieces are already cut/)).toHaveDisplayValue('Bronze');
+  expect(await store.get('variant', standard.id)).toEqual(standard);
 });
 
 test.each([

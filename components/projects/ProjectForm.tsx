@@ -72,7 +72,7 @@ export function ProjectForm({ stored, onSaved }: Props) {
         <ProjectFields />
         <VariantsCard
           projectId={projectId}
-          usage={{ variants, openingCounts: stored?.openingCounts ?? {} }}
+          usage={{ openingCounts: {}, cutVariantIds: [], ...stored, variants }}
           onSave={saveVariant}
           onRemove={(variant) => setVariants(variants.filter(({ id }) => id !== variant.id))}
         />

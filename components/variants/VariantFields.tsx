@@ -9,9 +9,13 @@ import type { VariantFormValues } from '@/domain/variant/variantForm';
 
 import { ColorPresets } from './ColorPresets';
 
-type Props = { form: UseFormReturn<VariantFormValues>; openingCount: number };
+type Props = {
+  form: UseFormReturn<VariantFormValues>;
+  /** The number of openings to which a new colour or finish would apply. */
+  affectedOpeningCount: number;
+};
 
-export function VariantFields({ form, openingCount }: Props) {
+export function VariantFields({ form, affectedOpeningCount }: Props) {
   const { t } = useTranslation();
   const { control, setValue, setFocus } = form;
   const { dirtyFields } = useFormState({ control });
@@ -43,10 +47,10 @@ export function VariantFields({ form, openingCount }: Props) {
         {...NEXT_KEY_PROPS}
         onSubmitEditing={() => setFocus('name')}
       />
-      {openingCount > 0 && (dirtyFields.color || dirtyFields.finish) && (
+      {affectedOpeningCount > 0 && (dirtyFields.color || dirtyFields.finish) && (
         <Banner
           tone="warning"
-          message={t('projects.variant.colorChange', { count: openingCount })}
+          message={t('projects.variant.colorChange', { count: affectedOpeningCount })}
         />
       )}
       <FormTextField

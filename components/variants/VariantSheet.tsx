@@ -24,9 +24,10 @@ export function VariantSheet({ variant, usage, onSave, onRemove, onClose }: Prop
   const { t } = useTranslation();
   const otherNames = usage.variants.filter(({ id }) => id !== variant.id).map(({ name }) => name);
   const isNew = otherNames.length === usage.variants.length;
+  const cutVariant = usage.cutVariantIds.includes(variant.id) ? variant : undefined;
   const removalError = getRemovalError(usage, variant.id);
   const form = useForm({
-    resolver: zodResolver(buildVariantFormSchema(t, otherNames)),
+    resolver: zodResolver(buildVariantFormSchema(t, otherNames, cutVariant)),
     defaultValues: toVariantFormValues(t, variant),
   });
   const save = useMutation({
@@ -47,7 +48,10 @@ export function VariantSheet({ variant, usage, onSave, onRemove, onClose }: Prop
       onSubmit={form.handleSubmit((values) => save.mutate({ ...variant, ...values }))}
       onClose={onClose}
     >
-      <VariantFields form={form} openingCount={usage.openingCounts[variant.id] ?? 0} />
+      <VariantFields
+        form={form}
+        affectedOpeningCount={cutVariant ? 0 : (usage.openingCounts[variant.id] ?? 0)}
+      />
       {!isNew && (
         <Button
           variant="dangerText"

@@ -11,8 +11,15 @@ import { formatColor } from './variantColor';
 
 export type VariantFormValues = Pick<Variant, 'name' | 'color' | 'finish'>;
 
-/** A blank name becomes the colour and finish. The name must differ from `otherNames`. */
-export function buildVariantFormSchema(t: TFunction, otherNames: readonly string[]) {
+/**
+ * A blank name becomes the colour and finish. The name must differ from `otherNames`. The colour
+ * and finish of `cutVariant` cannot change, or its checked pieces would count as cut in the new one.
+ */
+export function buildVariantFormSchema(
+  t: TFunction,
+  otherNames: readonly string[],
+  cutVariant?: Variant,
+) {
   const limits = FIELD_LIMITS.VariantData;
   const takenNames = new Set(otherNames.map(normalizeSearchText));
   return z
@@ -25,6 +32,14 @@ export function buildVariantFormSchema(t: TFunction, otherNames: readonly string
       ...values,
       name: values.name || formatColor(t, values).slice(0, limits.name.maxLength),
     }))
+    .refine(({ color }) => !cutVariant || color === parseColor(t, cutVariant.color), {
+      path: ['color'],
+      message: t('projects.variant.alreadyCut'),
+    })
+    .refine(({ finish }) => !cutVariant || finish === cutVariant.finish, {
+      path: ['finish'],
+      message: t('projects.variant.alreadyCut'),
+    })
     .refine(({ name }) => !takenNames.has(normalizeSearchText(name)), {
       path: ['name'],
       message: t('projects.variant.nameTaken'),

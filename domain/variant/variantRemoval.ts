@@ -1,7 +1,12 @@
 import type { Variant } from '@/types/records';
 
-/** A project's variants, and the number of its openings by variant id. */
-export type VariantUsage = { variants: Variant[]; openingCounts: Record<string, number> };
+export type VariantUsage = {
+  variants: Variant[];
+  /** The number of the project's openings by variant id. */
+  openingCounts: Record<string, number>;
+  /** The variants of the openings that have a checked piece. */
+  cutVariantIds: string[];
+};
 
 type RemovalError = 'in_use' | 'last_variant';
 

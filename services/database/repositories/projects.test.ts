@@ -27,7 +27,11 @@ function saveProjectOfNewClient(clientFields) {
 }
 
 test('saves a project with its client and variants', async () => {
-  expect(await getProjectRecords(store, project.id)).toEqual({ ...before, openingCounts: {} });
+  expect(await getProjectRecords(store, project.id)).toEqual({
+    ...before,
+    openingCounts: {},
+    cutVariantIds: [],
+  });
 });
 
 test('keeps a concurrent edit to records that the form left unchanged', async () => {
@@ -79,5 +83,6 @@ test('lists a variant that another device removed while an opening uses it', asy
   expect(await getVariantUsage(store, project.id)).toEqual({
     variants: [black, white],
     openingCounts: { [black.id]: 1 },
+    cutVariantIds: [],
   });
 });

@@ -1,26 +1,25 @@
-import { and, count, eq, isNull, sql } from 'drizzle-orm';
+import { and, count, eq, sql } from 'drizzle-orm';
 
 import { getRemovalError, type VariantUsage } from '@/domain/variant/variantRemoval';
 import type { RecordReader } from '@/services/database/recordReader';
 import { toEntity } from '@/services/database/recordRows';
 import type { RecordTransaction } from '@/services/database/recordStore';
-import { records } from '@/services/database/schema';
+import { openingSummaries, records } from '@/services/database/schema';
 import type { Variant } from '@/types/records';
 
-async function countOpeningsByVariant(
-  reader: RecordReader,
-  projectId: string,
-): Promise<Record<string, number>> {
+function countOpeningsByVariant(reader: RecordReader, projectId: string) {
   const variantId = sql<string>`json_extract(${records.data}, '$.variant_id')`;
-  const isProjectOpening = and(eq(records.type, 'opening'), eq(records.parent_id, projectId));
-  const rows = await reader.query([`opening:${projectId}`], (db) =>
+  const checkedCount = sql<number>`sum(${openingSummaries.checked_count})`;
+  const isOpening = and(eq(records.type, 'opening'), eq(records.id, openingSummaries.opening_id));
+  // CROSS JOIN makes SQLite start from the project's openings, not from all of the company's.
+  return reader.query([`opening:${projectId}`, `project_summaries:${projectId}`], (db) =>
     db
-      .select({ variantId, openingCount: count() })
-      .from(records)
-      .where(and(isProjectOpening, isNull(records.deleted_at)))
+      .select({ variantId, checkedCount, openingCount: count() })
+      .from(openingSummaries)
+      .crossJoin(records)
+      .where(and(eq(openingSummaries.project_id, projectId), isOpening))
       .groupBy(variantId),
   );
-  return Object.fromEntries(rows.map((row) => [row.variantId, row.openingCount]));
 }
 
 /**
@@ -31,7 +30,9 @@ export async function getVariantUsage(
   reader: RecordReader,
   projectId: string,
 ): Promise<VariantUsage> {
-  const openingCounts = await countOpeningsByVariant(reader, projectId);
+  const counts = await countOpeningsByVariant(reader, projectId);
+  const openingCounts = Object.fromEntries(counts.map((row) => [row.variantId, row.openingCount]));
+  const cutVariantIds = counts.filter((row) => row.checkedCount > 0).map((row) => row.variantId);
   const variants = await reader.listChildren('variant', projectId);
   for (const variantId of Object.keys(openingCounts)) {
     if (variants.some((variant) => variant.id === variantId)) continue;
@@ -39,7 +40,7 @@ export async function getVariantUsage(
     if (record) variants.push(toEntity(record));
   }
   variants.sort((first, second) => first.name.localeCompare(second.name));
-  return { variants, openingCounts };
+  return { variants, openingCounts, cutVariantIds };
 }
 
 /** Keeps the variant if, since the user chose to remove it, a pull has made it necessary. */

@@ -8,6 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Row } from '@/components/ui/Row';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { colors, spacing } from '@/constants/theme';
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import type { OpeningMedia } from '@/hooks/media/useOpeningMedia';
@@ -23,6 +24,8 @@ export function CameraModal({ media }: { media: OpeningMedia }) {
   const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'capturing'>('starting');
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const countText = t('media.photoCount', { count: media.photos.length + media.pendingPhotoCount });
+  useAnnouncement(countText);
 
   async function takePhoto(): Promise<void> {
     setCameraState('capturing');
@@ -52,10 +55,9 @@ export function CameraModal({ media }: { media: OpeningMedia }) {
           variant="bodyStrong"
           color={colors.textOnNavy}
           isCentered
-          aria-live="polite"
           style={layoutStyles.fill}
         >
-          {t('media.photoCount', { count: media.photos.length + media.pendingPhotoCount })}
+          {countText}
         </AppText>
         <IconButton
           icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}

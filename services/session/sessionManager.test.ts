@@ -4,7 +4,7 @@ import { buildClient } from '@/test/factories';
 import { createFakeDeviceServices } from '@/test/fakeDeviceServices';
 import { buildJpegBytes } from '@/test/fakeFileStore';
 import { FAKE_PASSWORD } from '@/test/fakeServer/fakeAccounts';
-import { FakeApiError } from '@/test/fakeServer/fakeHttp';
+import { buildTimeoutError, FakeApiError } from '@/test/fakeServer/fakeHttp';
 import { FAKE_API_URL, startFakeServer } from '@/test/fakeServer/fakeServer';
 import { startDevice } from '@/test/testDevice';
 import { waitUntil } from '@/test/waitUntil';
@@ -142,4 +142,35 @@ test('keeps everything when the server refuses the deletion', async () => {
     code: 'confirmation_required',
   });
   expect(await device.store.list('client')).toHaveLength(1);
+});
+
+test('clears the device when the response to the deletion is lost', async () => {
+  const { server, device, userId } = await startSignedInDevice();
+  server.handlers['DELETE /account'] = () => {
+    server.accounts.members.delete(userId);
+    throw buildTimeoutError();
+  };
+  await expect(device.manager.deleteAccount(true)).rejects.toMatchObject({ code: 'timeout' });
+
+  await device.sync();
+
+  await waitUntil(() => device.deviceServices.sqlDatabases.listNames().length === 0);
+  expect(device.manager.state.get()).toMatchObject({ reason: 'account_deleted' });
+});
+
+test('keeps the database at a later expiry if the deletion never reached the server', async () => {
+  const { server, device } = await startSignedInDevice();
+  server.handlers['DELETE /account'] = () => {
+    throw buildTimeoutError();
+  };
+  await expect(device.manager.deleteAccount(true)).rejects.toMatchObject({ code: 'timeout' });
+  await device.sync();
+
+  server.accounts.expireAccessTokens();
+  server.accounts.revokeRefreshTokens();
+  await device.sync();
+
+  await waitUntil(() => device.manager.state.get().status === 'signed_out');
+  expect(device.manager.state.get()).toMatchObject({ reason: 'expired' });
+  expect(device.deviceServices.sqlDatabases.listNames()).toHaveLength(1);
 });

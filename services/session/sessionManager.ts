@@ -1,6 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
 import type { Credentials } from '@/services/api/apiClient';
+import { hasErrorCode } from '@/services/api/apiError';
 import { deleteAccount as requestAccountDeletion, logOut } from '@/services/api/authApi';
 import { createHttpClient } from '@/services/api/httpClient';
 import type { DeviceServices } from '@/services/device/deviceServices';
@@ -48,6 +49,8 @@ export function createSessionManager(
   const userStorage = createUserStorage(deviceServices);
   let handle: SessionHandle | undefined;
   let isDeletingAccount = false;
+  /** True from a deletion that got no response until the server accepts the tokens again. */
+  let isDeletionUnanswered = false;
 
   async function closeSession(): Promise<Credentials | undefined> {
     const closingHandle = handle;
@@ -67,15 +70,24 @@ export function createSessionManager(
     if (handle) state.set({ status: 'signed_in', session: { ...handle.session, member } });
   }
 
-  function handleExpiry({ email }: SignedInMember): void {
+  async function finishDeletion(userId: string): Promise<void> {
+    isDeletionUnanswered = false;
+    await endSession({ ...SIGNED_OUT, reason: 'account_deleted' });
+    await userStorage.erase(userId);
+  }
+
+  function handleExpiry({ user_id, email }: SignedInMember): void {
     // A deletion revokes the tokens, which the WebSocket can report before the response arrives.
-    if (!isDeletingAccount) void endSession({ ...SIGNED_OUT, reason: 'expired', email });
+    if (isDeletingAccount) return;
+    if (isDeletionUnanswered) void finishDeletion(user_id);
+    else void endSession({ ...SIGNED_OUT, reason: 'expired', email });
   }
 
   async function startSession(credentials: Credentials): Promise<void> {
     const { member } = credentials;
     const database = await userStorage.open(member.user_id);
     await closeSession();
+    isDeletionUnanswered = false;
     handle = openSession({
       deviceServices,
       apiUrl,
@@ -83,6 +95,10 @@ export function createSessionManager(
       credentials,
       onMemberChange: publishMember,
       onExpired: () => handleExpiry(member),
+    });
+    handle.session.api.http.interceptors.response.use((response) => {
+      isDeletionUnanswered = false;
+      return response;
     });
     publishMember(member);
   }
@@ -111,11 +127,13 @@ export function createSessionManager(
       isDeletingAccount = true;
       try {
         await requestAccountDeletion(api.http, isCompanyDeletionConfirmed);
+      } catch (error) {
+        if (hasErrorCode(error, 'network', 'timeout')) isDeletionUnanswered = true;
+        throw error;
       } finally {
         isDeletingAccount = false;
       }
-      await endSession({ ...SIGNED_OUT, reason: 'account_deleted' });
-      await userStorage.erase(member.user_id);
+      await finishDeletion(member.user_id);
     },
   };
 }

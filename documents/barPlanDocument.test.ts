@@ -1,3 +1,4 @@
+import { createI18n } from '@/locales/i18n';
 import { recalculate } from '@/test/barPlanFactories';
 import { buildDocumentContext } from '@/test/buildDocumentContext';
 import { createTestWorkshop } from '@/test/createTestWorkshop';
@@ -41,6 +42,15 @@ it('states how many pieces of identical bars are already cut', async () => {
   const { planText } = await renderDocuments(workshop);
 
   expect(planText).toContain('4 × 1400 90°/90° W1 ✓ 4 of 12 cut');
+});
+
+it('has its full title in Spanish, where the tab has a short one', async () => {
+  const workshop = await createPlannedWorkshop([[1400, 1]]);
+  const context = { ...buildDocumentContext(), t: createI18n('es').t };
+
+  const { fileName } = buildBarPlanPdf(context, await workshop.getState());
+
+  expect(fileName).toBe('Plan de barras - Ground floor.pdf');
 });
 
 it('puts the reference, length, angles, profile and bar on a label', async () => {

@@ -36,7 +36,7 @@ export function buildBarPlanPdf(
   const outdatedViews = projectPlans.views.filter((view) => !isCurrent(view));
   const summary = summarizePlans(projectPlans.views, checkedKeys, minimumOffcutMm);
   return buildPdfDocument(context, {
-    title: t('common.tabs.barPlan'),
+    title: t('documents.barPlan'),
     styles: BAR_LAYOUT_STYLES,
     body: [
       renderSummary(t, summary),

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { FIELD_LIMITS } from '@/constants/fieldLimits';
 import { parseInteger } from '@/domain/input/fieldSchemas';
 import { isOutOfSquare } from '@/domain/opening/getFrameSize';
@@ -12,12 +13,17 @@ export function OutOfSquareWarning({ values }: { values: OpeningFormValues }) {
   const diag2_mm = parseInteger(values.diag2_mm) ?? 0;
   const tolerance = parseInteger(values.tolerance_mm);
   const isComplete = Math.min(diag1_mm, diag2_mm) >= FIELD_LIMITS.OpeningData.diag1_mm.minimum;
-  if (!isComplete || !isOutOfSquare({ diag1_mm, diag2_mm })) return null;
+  const title =
+    isComplete && isOutOfSquare({ diag1_mm, diag2_mm })
+      ? t('opening.outOfSquare.title', { difference: Math.abs(diag1_mm - diag2_mm) })
+      : undefined;
+  useAnnouncement(title);
+  if (!title) return null;
 
   return (
     <Banner
       tone="warning"
-      title={t('opening.outOfSquare.title', { difference: Math.abs(diag1_mm - diag2_mm) })}
+      title={title}
       message={
         tolerance
           ? t('opening.outOfSquare.deducted', { tolerance })

@@ -6,6 +6,7 @@ import { useConfirmation } from '@/components/ui/useConfirmation';
 import {
   buildOpeningsRequest,
   getOpeningIds,
+  isPlanFinished,
   isReplacingStartedPlan,
 } from '@/domain/bar-plan/planRequests';
 import { getSavedSettings, type PlanSettings } from '@/domain/bar-plan/planSettings';
@@ -16,13 +17,13 @@ export type PlanControls = Planning & {
   settings: PlanSettings;
   /** The openings that the saved plans cover, or all if there is no plan. */
   openingIds: ReadonlySet<string>;
-  /** Replans if there is a plan. Both resolve to false if the user keeps a plan that is being cut. */
+  /** Replans an unfinished plan. Both resolve to false if the user keeps a plan that is being cut. */
   applySettings: (settings: PlanSettings) => Promise<boolean>;
   planOpenings: (openingIds: ReadonlySet<string>) => Promise<boolean>;
   confirmationDialog: ReactNode;
 };
 
-/** Saved plans determine the settings shown, so a cancelled run leaves them as they were. */
+/** Unfinished plans determine the settings shown, so a cancelled run leaves them as they were. */
 export function usePlanControls({
   projectId,
   projectPlans,
@@ -36,11 +37,12 @@ export function usePlanControls({
 
   const { views, openings } = projectPlans;
   const hasPlans = views.length > 0;
+  const hasUnfinishedPlan = views.some((view) => !isPlanFinished(view, checkedKeys));
   const savedSettings = getSavedSettings(
     views.map(({ plan }) => plan),
     defaultKerfMm,
   );
-  const settings = hasPlans
+  const settings = hasUnfinishedPlan
     ? { ...savedSettings, usesOffcuts: chosenSettings?.usesOffcuts ?? true }
     : (chosenSettings ?? savedSettings);
   const openingIds = hasPlans ? getOpeningIds(views) : new Set(openings.map(({ id }) => id));
@@ -60,7 +62,8 @@ export function usePlanControls({
   }
 
   async function applySettings(newSettings: PlanSettings): Promise<boolean> {
-    if (hasPlans && !dequal(newSettings, settings)) return planOpenings(openingIds, newSettings);
+    if (hasUnfinishedPlan && !dequal(newSettings, settings))
+      return planOpenings(openingIds, newSettings);
     setChosenSettings(newSettings);
     return true;
   }

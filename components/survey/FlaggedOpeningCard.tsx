@@ -17,6 +17,7 @@ type Props = FlaggedOpening & { onPress: () => void };
 const FINDING_APPEARANCES: Record<Finding['kind'], { icon: IconName; color: string }> = {
   calculation_error: { icon: 'calculator-outline', color: colors.error },
   implausible_diagonal: { icon: 'resize-outline', color: colors.error },
+  implausible_readings: { icon: 'resize-outline', color: colors.error },
   out_of_square: { icon: 'warning-outline', color: colors.warning },
   repeated_reference: { icon: 'copy-outline', color: colors.warning },
 };

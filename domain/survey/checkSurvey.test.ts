@@ -29,6 +29,17 @@ test('flags equal diagonals once when the width was mistyped', () => {
   ]);
 });
 
+test.each([
+  [{ additional_width_readings_mm: [1198, 1020] }, { smallest_mm: 1020, largest_mm: 1200 }],
+  [{ additional_height_readings_mm: [1451] }, { smallest_mm: 1400, largest_mm: 1451 }],
+])('flags the readings %j as a typing error', (readings, expected) => {
+  expect(listFindings(readings)).toEqual([{ kind: 'implausible_readings', ...expected }]);
+});
+
+test('allows readings to differ by 50 mm', () => {
+  expect(listFindings({ additional_width_readings_mm: [1150] })).toEqual([]);
+});
+
 test('allows a small opening a deviation of 20 mm', () => {
   expect(listFindings({ width_mm: 300, height_mm: 400, diag1_mm: 520 })).toEqual([]);
 });

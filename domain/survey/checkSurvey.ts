@@ -5,6 +5,7 @@ import type { CalculationError, Opening } from '@/types/records';
 export type Finding =
   | { kind: 'calculation_error'; error: CalculationError }
   | { kind: 'implausible_diagonal'; diagonal_mm: number; expected_mm: number }
+  | { kind: 'implausible_readings'; smallest_mm: number; largest_mm: number }
   | { kind: 'out_of_square'; difference_mm: number; tolerance_mm: number }
   | { kind: 'repeated_reference'; openingCount: number };
 
@@ -15,6 +16,15 @@ export type SurveyCheck = { flaggedOpenings: FlaggedOpening[]; openingsWithoutGa
 // A racked opening moves each diagonal by half their difference, which is rarely over 40 mm.
 const MIN_DIAGONAL_DEVIATION_MM = 20;
 const RELATIVE_DIAGONAL_DEVIATION = 0.015;
+const MAX_READING_DIFFERENCE_MM = 50;
+
+/** The smallest reading sets the frame size, even a mistyped one or one left over in a duplicate. */
+function findImplausibleReadings(readings: number[]): Finding | null {
+  const smallest_mm = Math.min(...readings);
+  const largest_mm = Math.max(...readings);
+  if (largest_mm - smallest_mm <= MAX_READING_DIFFERENCE_MM) return null;
+  return { kind: 'implausible_readings', smallest_mm, largest_mm };
+}
 
 function findImplausibleDiagonals(opening: Opening): Finding[] {
   const expected_mm = Math.round(Math.hypot(opening.width_mm, opening.height_mm));
@@ -38,6 +48,8 @@ function listFindings(opening: Opening, sameReferenceCount: number): Finding[] {
   const [error] = opening.calculation_errors;
   const findings: (Finding | null)[] = [
     error ? { kind: 'calculation_error', error } : null,
+    findImplausibleReadings([opening.width_mm, ...opening.additional_width_readings_mm]),
+    findImplausibleReadings([opening.height_mm, ...opening.additional_height_readings_mm]),
     ...findImplausibleDiagonals(opening),
     findOutOfSquare(opening),
     sameReferenceCount > 1

@@ -10,6 +10,8 @@ export function formatFinding(t: TFunction, finding: Finding): string {
       return formatCalculationError(t, finding.error);
     case 'implausible_diagonal':
       return t('survey.finding.implausibleDiagonal', finding);
+    case 'implausible_readings':
+      return t('survey.finding.implausibleReadings', finding);
     case 'out_of_square':
       return finding.tolerance_mm > 0
         ? t('survey.finding.outOfSquare', finding)

@@ -9,18 +9,17 @@ import type { OpeningStage } from '@/types/records';
 
 type Props = { stage: Stage; onChange: (stage: OpeningStage['stage']) => void };
 
+const PREVIOUS_STAGES: Partial<Record<Stage, OpeningStage['stage']>> = {
+  assembling: 'cut',
+  done: 'assembling',
+};
+
 export function StageActions({ stage, onChange }: Props) {
   const { t } = useTranslation();
   const isLocked = stage === 'to_cut';
-  const renderBackButton = (previousStage: OpeningStage['stage']) => (
-    <Button
-      variant="outline"
-      label={t('production.checklist.backTo', { stage: t(`common.stage.${previousStage}`) })}
-      onPress={() => onChange(previousStage)}
-    />
-  );
+  const previousStage = PREVIOUS_STAGES[stage];
 
-  if (stage === 'done') return renderBackButton('assembling');
+  // Done keeps its position, so that a double tap on it does not land on the back button.
   return (
     <>
       {isLocked && (
@@ -29,8 +28,12 @@ export function StageActions({ stage, onChange }: Props) {
         </AppText>
       )}
       <ButtonRow>
-        {stage === 'assembling' ? (
-          renderBackButton('cut')
+        {previousStage ? (
+          <Button
+            variant="outline"
+            label={t('production.checklist.backTo', { stage: t(`common.stage.${previousStage}`) })}
+            onPress={() => onChange(previousStage)}
+          />
         ) : (
           <Button
             variant="outline"
@@ -41,7 +44,7 @@ export function StageActions({ stage, onChange }: Props) {
         )}
         <Button
           label={t('common.stage.done')}
-          disabled={isLocked}
+          disabled={isLocked || stage === 'done'}
           onPress={() => onChange('done')}
         />
       </ButtonRow>

@@ -17,7 +17,7 @@ export function PlanDocumentsRow({ state }: { state: BarPlanState }) {
 
   const { created_at } = newestPlan;
   return (
-    <Row>
+    <Row isWrapping>
       <AppText variant="caption" color={colors.secondaryText} style={styles.savedTime}>
         {t('barPlan.saved', { dayText: formatDay(t, created_at), date: new Date(created_at) })}
       </AppText>
@@ -30,5 +30,5 @@ export function PlanDocumentsRow({ state }: { state: BarPlanState }) {
 }
 
 const styles = StyleSheet.create({
-  savedTime: { flex: 1, minWidth: 80 },
+  savedTime: { flexGrow: 1, flexBasis: 80 },
 });

@@ -1,19 +1,22 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import type { PieceChange } from '@/domain/cut-list/listChangedLengths';
+import { translatePieceName } from '@/domain/cut-list/translatePieceName';
 import { formatAngles } from '@/domain/drawing/cutShape';
 import type { CutPiece } from '@/types/records';
 
 import { ChangeRow } from './ChangeRow';
 
 export function PieceChangeList({ changes }: { changes: readonly PieceChange[] }) {
+  const { t } = useTranslation();
   return (
     <View style={styles.list}>
       {changes.map(({ code, name, before, after }, index) => (
         <ChangeRow
           key={index}
-          title={[code, name].filter(Boolean).join(' · ')}
+          title={[code, translatePieceName(t, name)].filter(Boolean).join(' · ')}
           before={formatPiece(before, after)}
           after={formatPiece(after, before)}
         />

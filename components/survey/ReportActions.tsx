@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { DocumentButtons } from '@/components/documents/DocumentButtons';
-import { SectionHeading } from '@/components/ui/SectionHeading';
+import { AppText } from '@/components/ui/AppText';
+import { Row } from '@/components/ui/Row';
 import { buildSurveyReport } from '@/documents/buildSurveyReport';
 import type { Survey } from '@/domain/survey/survey';
 import type { BuildPdf } from '@/hooks/documents/useDocumentActions';
@@ -18,9 +20,15 @@ export function ReportActions({ survey }: { survey: Survey }) {
   };
 
   return (
-    <SectionHeading
-      title={t('survey.report.title')}
-      trailing={<DocumentButtons projectId={survey.project.id} buildPdf={buildPdf} />}
-    />
+    <Row isWrapping>
+      <AppText variant="subheading" role="heading" style={styles.title}>
+        {t('survey.report.title')}
+      </AppText>
+      <DocumentButtons projectId={survey.project.id} buildPdf={buildPdf} />
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flexGrow: 1, flexBasis: 90 },
+});

@@ -183,3 +183,28 @@ test('stops the saw when another device deletes the project', async ({
   await expect(getVisibleText(page, 'This is no longer here')).toBeVisible();
   await expect(getSawPieces(page)).toHaveCount(0);
 });
+
+test('plans a further opening with a kerf that was changed after the first plan was cut', async ({
+  page,
+  company,
+}) => {
+  const { records, openings } = buildWorkshopProject([[2900, 1]], [[2000, 1]]);
+  await openBarPlanTab(
+    page,
+    company,
+    records.filter(([, entity]) => entity !== openings[1]),
+  );
+  await planBars(page);
+  await getButton(page, 'Start cutting').click();
+  await checkSawPiece(page, 0);
+  await getButton(page, 'Done').click();
+  await company.pushRecords([['opening', openings[1]]]);
+
+  await getButton(page, 'Kerf 4 mm').click();
+  await getField(page, 'Kerf').fill('8');
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Kerf 8 mm')).toBeVisible();
+  await getButton(page, 'Plan them on further bars').click();
+
+  await expect(getVisibleText(page, /^Offcut 3992 mm/)).toBeVisible();
+});

@@ -23,6 +23,8 @@ def change_password(
     quotas = build_password_quotas(caller.email, client_address)
     with limit_failures(quotas), begin_transaction() as session:
         passwords.change_password(session, caller, body)
+    # The signal closes the WebSockets of the revoked logins.
+    publish_change(caller.company_id)
 
 
 @router.delete("", status_code=204)

@@ -69,4 +69,7 @@ def confirm_password_reset(
 ) -> AuthResponse:
     """Set the password, sign out every device and sign in."""
     with limit_failures(build_code_quotas(client_address)), begin_transaction() as session:
-        return passwords.reset_password(session, body)
+        response = passwords.reset_password(session, body)
+    # The signal closes the WebSockets of the revoked logins.
+    publish_change(response.member.company_id)
+    return response

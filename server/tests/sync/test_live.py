@@ -5,8 +5,9 @@ from websockets import ConnectionClosed
 
 from mitreline.sync import live_router
 from tests.support.deployment import build_url
-from tests.support.device import Device, receive_signal
+from tests.support.device import PASSWORD, Device, receive_signal
 from tests.support.factories import build_client
+from tests.support.mailbox import get_code
 from tests.support.processes import find_free_port
 
 
@@ -51,6 +52,27 @@ def test_push_does_not_signal_other_company(admin, other_admin):
 def test_removal_closes_socket(admin, surveyor):
     with surveyor.watch_changes() as socket:
         admin.delete(f"/members/{surveyor.member['user_id']}")
+
+        assert receive_close_code(socket) == 4401
+
+
+def test_password_change_closes_socket_of_other_device(admin, guest):
+    body = {"current_password": PASSWORD, "new_password": "new password"}
+
+    with guest.log_in(admin.member["email"]).watch_changes() as socket:
+        admin.post("/account/password", json=body)
+
+        assert receive_close_code(socket) == 4401
+
+
+def test_password_reset_closes_socket(admin, guest, mailbox):
+    email = admin.member["email"]
+    guest.post("/auth/password-reset", json={"email": email})
+    code = get_code(mailbox.wait_for_message(email))
+
+    with admin.watch_changes() as socket:
+        body = {"email": email, "code": code, "new_password": "new password"}
+        guest.post("/auth/password-reset/confirm", json=body)
 
         assert receive_close_code(socket) == 4401
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { buildOffcut } from '@/test/barPlanFactories';
 import { createTestWorkshop } from '@/test/createTestWorkshop';
+import { buildSeries } from '@/test/factories';
 
 import { addOffcut, listStockOffcuts, removeOffcut } from './offcuts';
 import { setPiecesChecked } from './production';
@@ -108,4 +109,16 @@ it('does not bring a used offcut back when it is kept a second time', async () =
   await addOffcut(workshop.store, workshop.offcut);
 
   expect(await listReservations(workshop)).toEqual([]);
+});
+
+it("names an offcut's series after that series is deleted", async () => {
+  const { store } = await createTestWorkshop();
+  const series = buildSeries({ name: 'Workshop 45' });
+  await store.transaction((tx) => {
+    tx.save('series', series);
+    tx.save('offcut', buildOffcut(2500, { manufacturer: null, series_id: series.id }));
+    tx.remove('series', series.id);
+  });
+
+  expect(await listStockOffcuts(store)).toMatchObject([{ supplierName: 'Workshop 45' }]);
 });

@@ -6,7 +6,7 @@ import { isOneOf } from '@/services/database/bulkSql';
 import type { RecordReader } from '@/services/database/recordReader';
 import type { RecordStore, RecordTransaction } from '@/services/database/recordStore';
 import { records } from '@/services/database/schema';
-import type { Offcut } from '@/types/records';
+import type { Offcut, Series } from '@/types/records';
 
 // A consumed offcut is a tombstone that still names its plan, so that the plan stays current. An
 // offcut that a member removes names none, so that its plan goes out of date.
@@ -19,10 +19,7 @@ export async function listStockOffcuts(reader: RecordReader): Promise<StockOffcu
     'project',
     plans.map((plan) => plan.project_id),
   );
-  const series = await reader.getMany(
-    'series',
-    offcuts.flatMap(({ group }) => group.series_id ?? []),
-  );
+  const series = await listSeriesNames(reader, offcuts);
 
   const projectIdsByPlanId = new Map(plans.map((plan) => [plan.id, plan.project_id]));
   const namesById = new Map([...projects, ...series].map(({ id, name }) => [id, name]));
@@ -34,6 +31,18 @@ export async function listStockOffcuts(reader: RecordReader): Promise<StockOffcu
       supplierName: offcut.group.manufacturer ?? getName(offcut.group.series_id) ?? '',
       reservingProjectName: getName(projectIdsByPlanId.get(offcut.reserved_by_bar_plan_id ?? '')),
     }));
+}
+
+/** Includes deleted series, whose offcuts are still on the rack. */
+async function listSeriesNames(
+  reader: RecordReader,
+  offcuts: readonly Offcut[],
+): Promise<Pick<Series, 'id' | 'name'>[]> {
+  const ids = new Set(offcuts.flatMap(({ group }) => group.series_id ?? []));
+  const seriesRecords = await Promise.all([...ids].map((id) => reader.getRecord('series', id)));
+  return seriesRecords.flatMap((record) =>
+    record ? { id: record.id, name: record.data.name } : [],
+  );
 }
 
 /** Reads a consumed or removed offcut too. */

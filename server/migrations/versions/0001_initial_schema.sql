@@ -15,14 +15,15 @@ CREATE TABLE companies (
 );
 
 CREATE TABLE members (
-    company_id uuid NOT NULL,
     id uuid NOT NULL,
+    company_id uuid NOT NULL,
     role text NOT NULL,
     display_name text NOT NULL,
     email text NOT NULL,
-    PRIMARY KEY (company_id, id),
+    PRIMARY KEY (id, company_id),
     FOREIGN KEY (company_id) REFERENCES companies (id) ON DELETE CASCADE
 );
+CREATE INDEX ix_members_company_id ON members (company_id);
 
 CREATE TABLE invites (
     code text NOT NULL,
@@ -97,8 +98,8 @@ CREATE TABLE official_series (
 );
 
 CREATE TABLE series (
-    company_id uuid NOT NULL,
     id uuid NOT NULL,
+    company_id uuid NOT NULL,
     name text NOT NULL,
     material text NOT NULL,
     source text NOT NULL,
@@ -110,13 +111,13 @@ CREATE TABLE series (
     hinge_types text[] NOT NULL,
     constants json NOT NULL,
     pane_rules json NOT NULL,
-    PRIMARY KEY (company_id, id),
+    PRIMARY KEY (id, company_id),
     FOREIGN KEY (company_id) REFERENCES companies (id) ON DELETE CASCADE
 );
 
 CREATE TABLE profiles (
-    company_id uuid NOT NULL,
     series_id uuid NOT NULL,
+    company_id uuid NOT NULL,
     position integer NOT NULL,
     id uuid NOT NULL,
     code text NOT NULL,
@@ -130,44 +131,44 @@ CREATE TABLE profiles (
     end_angle_deg integer,
     stock_length_mm integer NOT NULL,
     side text NOT NULL,
-    PRIMARY KEY (company_id, series_id, position),
+    PRIMARY KEY (series_id, company_id, position),
     FOREIGN KEY (company_id, series_id) REFERENCES series (company_id, id) ON DELETE CASCADE
 );
 
 CREATE TABLE clients (
-    company_id uuid NOT NULL,
     id uuid NOT NULL,
+    company_id uuid NOT NULL,
     name text NOT NULL,
     phone text,
     notes text NOT NULL,
-    PRIMARY KEY (company_id, id),
+    PRIMARY KEY (id, company_id),
     FOREIGN KEY (company_id) REFERENCES companies (id) ON DELETE CASCADE
 );
 
 CREATE TABLE projects (
-    company_id uuid NOT NULL,
     id uuid NOT NULL,
+    company_id uuid NOT NULL,
     client_id uuid NOT NULL,
     name text NOT NULL,
     site_address text NOT NULL,
-    PRIMARY KEY (company_id, id),
+    PRIMARY KEY (id, company_id),
     FOREIGN KEY (company_id) REFERENCES companies (id) ON DELETE CASCADE
 );
 
 CREATE TABLE variants (
-    company_id uuid NOT NULL,
     id uuid NOT NULL,
+    company_id uuid NOT NULL,
     project_id uuid NOT NULL,
     name text NOT NULL,
     color text NOT NULL,
     finish text NOT NULL,
-    PRIMARY KEY (company_id, id),
+    PRIMARY KEY (id, company_id),
     FOREIGN KEY (company_id) REFERENCES companies (id) ON DELETE CASCADE
 );
 
 CREATE TABLE openings (
-    company_id uuid NOT NULL,
     id uuid NOT NULL,
+    company_id uuid NOT NULL,
     project_id uuid NOT NULL,
     variant_id uuid NOT NULL,
     series_id uuid NOT NULL,
@@ -198,13 +199,13 @@ CREATE TABLE openings (
     series_manufacturer text,
     panes json NOT NULL,
     calculation_errors json NOT NULL,
-    PRIMARY KEY (company_id, id),
+    PRIMARY KEY (id, company_id),
     FOREIGN KEY (company_id) REFERENCES companies (id) ON DELETE CASCADE
 );
 
 CREATE TABLE sections (
-    company_id uuid NOT NULL,
     opening_id uuid NOT NULL,
+    company_id uuid NOT NULL,
     position integer NOT NULL,
     id uuid NOT NULL,
     kind text NOT NULL,
@@ -214,13 +215,13 @@ CREATE TABLE sections (
     hinge_type text,
     swing_direction text,
     top_light_height_mm integer,
-    PRIMARY KEY (company_id, opening_id, position),
+    PRIMARY KEY (opening_id, company_id, position),
     FOREIGN KEY (company_id, opening_id) REFERENCES openings (company_id, id) ON DELETE CASCADE
 );
 
 CREATE TABLE cut_pieces (
-    company_id uuid NOT NULL,
     opening_id uuid NOT NULL,
+    company_id uuid NOT NULL,
     position integer NOT NULL,
     id uuid NOT NULL,
     profile_id uuid NOT NULL,
@@ -233,31 +234,31 @@ CREATE TABLE cut_pieces (
     angle_deg integer NOT NULL,
     end_angle_deg integer NOT NULL,
     stock_length_mm integer NOT NULL,
-    PRIMARY KEY (company_id, opening_id, position),
+    PRIMARY KEY (opening_id, company_id, position),
     FOREIGN KEY (company_id, opening_id) REFERENCES openings (company_id, id) ON DELETE CASCADE
 );
 
 CREATE TABLE survey_signatures (
-    company_id uuid NOT NULL,
     id uuid NOT NULL,
+    company_id uuid NOT NULL,
     project_id uuid NOT NULL,
     signer_name text NOT NULL,
     signed_at timestamptz NOT NULL,
     svg_path text NOT NULL,
     openings_hash text NOT NULL,
-    PRIMARY KEY (company_id, id),
+    PRIMARY KEY (id, company_id),
     FOREIGN KEY (company_id) REFERENCES companies (id) ON DELETE CASCADE
 );
 
 CREATE TABLE media (
-    company_id uuid NOT NULL,
     id uuid NOT NULL,
+    company_id uuid NOT NULL,
     opening_id uuid NOT NULL,
     kind text NOT NULL,
     created_at timestamptz NOT NULL,
     duration_s integer,
     object_key text,
-    PRIMARY KEY (company_id, id),
+    PRIMARY KEY (id, company_id),
     FOREIGN KEY (company_id) REFERENCES companies (id) ON DELETE CASCADE
 );
 
@@ -267,28 +268,28 @@ CREATE TABLE media_deletions (
 );
 
 CREATE TABLE piece_checks (
-    company_id uuid NOT NULL,
     id uuid NOT NULL,
+    company_id uuid NOT NULL,
     opening_id uuid NOT NULL,
     cut_piece_id uuid NOT NULL,
     unit_index integer NOT NULL,
     checked boolean NOT NULL,
-    PRIMARY KEY (company_id, id),
+    PRIMARY KEY (id, company_id),
     FOREIGN KEY (company_id) REFERENCES companies (id) ON DELETE CASCADE
 );
 
 CREATE TABLE opening_stages (
-    company_id uuid NOT NULL,
     id uuid NOT NULL,
+    company_id uuid NOT NULL,
     opening_id uuid NOT NULL,
     stage text NOT NULL,
-    PRIMARY KEY (company_id, id),
+    PRIMARY KEY (id, company_id),
     FOREIGN KEY (company_id) REFERENCES companies (id) ON DELETE CASCADE
 );
 
 CREATE TABLE bar_plans (
-    company_id uuid NOT NULL,
     id uuid NOT NULL,
+    company_id uuid NOT NULL,
     project_id uuid NOT NULL,
     created_at timestamptz NOT NULL,
     "group" json NOT NULL,
@@ -301,17 +302,17 @@ CREATE TABLE bar_plans (
     waste_pct double precision NOT NULL,
     is_optimal boolean NOT NULL,
     ffd_bar_count integer NOT NULL,
-    PRIMARY KEY (company_id, id),
+    PRIMARY KEY (id, company_id),
     FOREIGN KEY (company_id) REFERENCES companies (id) ON DELETE CASCADE
 );
 
 CREATE TABLE offcuts (
-    company_id uuid NOT NULL,
     id uuid NOT NULL,
+    company_id uuid NOT NULL,
     "group" json NOT NULL,
     profile_name text NOT NULL,
     length_mm integer NOT NULL,
     reserved_by_bar_plan_id uuid,
-    PRIMARY KEY (company_id, id),
+    PRIMARY KEY (id, company_id),
     FOREIGN KEY (company_id) REFERENCES companies (id) ON DELETE CASCADE
 );

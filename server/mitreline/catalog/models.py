@@ -45,8 +45,8 @@ class Profile(Base):
         ),
     )
 
-    company_id: Mapped[UUID] = mapped_column(primary_key=True)
     series_id: Mapped[UUID] = mapped_column(primary_key=True)
+    company_id: Mapped[UUID] = mapped_column(primary_key=True)
     position: Mapped[int] = mapped_column(primary_key=True)
     id: Mapped[UUID]
     code: Mapped[str]

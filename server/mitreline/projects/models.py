@@ -75,8 +75,8 @@ class OpeningChild(Base):
 
     __abstract__ = True
 
-    company_id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
     opening_id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
+    company_id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
     position: Mapped[int] = mapped_column(primary_key=True, sort_order=-1)
     id: Mapped[UUID] = mapped_column(sort_order=-1)
 

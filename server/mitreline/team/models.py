@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Text, func, text
+from sqlalchemy import ForeignKey, Index, Text, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from mitreline.database import Base
@@ -20,18 +20,23 @@ class Company(Base):
 
 
 class CompanyOwned:
-    """The key of a record's table. An id resolves only within the company that owns it."""
+    """The key of a record's table. An id resolves only within the company that owns it.
 
+    id leads the key. With company_id first, PostgreSQL scans all rows of a company that its
+    statistics do not show yet, in place of looking up a list of ids.
+    """
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-2)
     company_id: Mapped[UUID] = mapped_column(
-        ForeignKey("companies.id", ondelete="CASCADE"), primary_key=True, sort_order=-2
+        ForeignKey("companies.id", ondelete="CASCADE"), primary_key=True, sort_order=-1
     )
-    id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
 
 
 class Member(CompanyOwned, Base):
     """A current or former member. The id is the user_id; only a current member has a User."""
 
     __tablename__ = "members"
+    __table_args__ = (Index("ix_members_company_id", "company_id"),)
 
     role: Mapped[Role] = mapped_column(Text)
     display_name: Mapped[str]

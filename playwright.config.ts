@@ -9,6 +9,7 @@ const chromiumPath =
 const SCREENSHOT_VIEWPORTS = [
   { width: 360, height: 740 },
   { width: 390, height: 844 },
+  { width: 768, height: 1024 },
   { width: 1024, height: 768 },
 ];
 

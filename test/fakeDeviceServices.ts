@@ -117,5 +117,3 @@ export function createFakeDeviceServices() {
     createId: (): string => randomUUID(),
   } satisfies DeviceServices;
 }
-
-export type FakeDeviceServices = ReturnType<typeof createFakeDeviceServices>;

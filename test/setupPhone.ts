@@ -34,3 +34,10 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
   clearInterval: (timer) => clearInterval(timer),
 });
+
+// Screen tests run the real database and sync engine, whose updates arrive between a test's steps
+// and so outside act(). The tests wait for the results, which makes React's warning only noise.
+const logError = console.error;
+console.error = (message, ...details) => {
+  if (!String(message).includes('was not wrapped in act(')) logError(message, ...details);
+};

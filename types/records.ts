@@ -32,7 +32,6 @@ export type CalculationError = Opening['calculation_errors'][number];
 export type PlanGroup = BarPlan['group'];
 export type PlannedPart = BarPlan['parts'][number];
 export type Bar = BarPlan['bars'][number];
-export type PlannedPiece = Bar['pieces'][number];
 
 export type Role = Member['role'];
 export type OpeningType = Opening['type'];

@@ -18,7 +18,8 @@ type Props = { opening: Opening; checkedUnitKeys: ReadonlySet<string>; header: R
 export function PartList({ opening, checkedUnitKeys, header }: Props) {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const setPiecesChecked = useSetPiecesChecked();
+  const { mutate: setPiecesChecked } = useSetPiecesChecked();
+  const allPiecesMutation = useSetPiecesChecked();
   const pieces = opening.cut_pieces;
 
   function listUnits(cut_pieces: readonly CutPiece[], isChecked: boolean) {
@@ -38,7 +39,7 @@ export function PartList({ opening, checkedUnitKeys, header }: Props) {
         onPress: () => setPiecesChecked({ units, checked: !checked }),
       },
     };
-    setPiecesChecked({ units, checked }, { onSuccess: () => showToast(toast) });
+    allPiecesMutation.mutate({ units, checked }, { onSuccess: () => showToast(toast) });
   }
 
   const toggleLabel = t(
@@ -53,7 +54,14 @@ export function PartList({ opening, checkedUnitKeys, header }: Props) {
       renderGroupHeader={() => (
         <SectionHeading
           title={t('production.checklist.parts')}
-          trailing={<Button variant="text" label={toggleLabel} onPress={toggleAll} />}
+          trailing={
+            <Button
+              variant="text"
+              label={toggleLabel}
+              isLoading={allPiecesMutation.isPending}
+              onPress={toggleAll}
+            />
+          }
         />
       )}
       renderRow={(piece) => (

@@ -18,7 +18,7 @@ type Props = { step: SawStep; checkedKeys: CheckedKeys; onRecut: (piece: PieceVi
 
 export function SawBar({ step, checkedKeys, onRecut }: Props) {
   const { t } = useTranslation();
-  const setPiecesChecked = useSetPiecesChecked();
+  const { mutate: setPiecesChecked } = useSetPiecesChecked();
   const { pieces } = step.bar;
   const nextPiece = pieces.find(({ key }) => !checkedKeys.has(key));
 

@@ -36,7 +36,7 @@ function buildEnvironment(settings: ServerSettings): NodeJS.ProcessEnv {
   };
 }
 
-export function runPythonModule(settings: ServerSettings, moduleArguments: string[]): void {
+function runPythonModule(settings: ServerSettings, moduleArguments: string[]): void {
   execFileSync(PYTHON_PATH, ['-m', ...moduleArguments], {
     cwd: SERVER_DIRECTORY,
     env: buildEnvironment(settings),

@@ -1,5 +1,5 @@
 import { checkSawPiece, getSawPieces, openBarPlanTab, planBars } from '@/e2e/support/barPlan';
-import { captureScreen } from '@/e2e/support/captureScreen';
+import { captureScreen, captureWhenVisible } from '@/e2e/support/captureScreen';
 import { downloadDocument } from '@/e2e/support/documents';
 import { expect, test } from '@/e2e/support/fixtures';
 import { getButton, getField } from '@/e2e/support/locators';
@@ -19,11 +19,6 @@ import {
 import { chunk } from '@/utils/chunk';
 
 const MITRED = { angle_deg: 45, end_angle_deg: 45 } as const;
-
-async function captureWhenVisible(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 async function savePdf(page, buttonName, name) {
   const { content } = await downloadDocument(page, buttonName);

@@ -1,6 +1,6 @@
-import { captureScreen } from '@/e2e/support/captureScreen';
-import { expect, test } from '@/e2e/support/fixtures';
-import { getVisibleText, openProject, openTab, signIn } from '@/e2e/support/navigation';
+import { captureWhenVisible } from '@/e2e/support/captureScreen';
+import { test } from '@/e2e/support/fixtures';
+import { openProject, openTab, signIn } from '@/e2e/support/navigation';
 import {
   COMPOSITE_SEED,
   DOOR_SEED,
@@ -9,11 +9,6 @@ import {
 } from '@/e2e/support/workshopSeeds';
 
 const LONG_ROOM = 'Second-floor conference room, overlooking the inner courtyard';
-
-async function captureWhenVisible(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 async function pressButton(page, name) {
   await page.getByRole('button', { name }).click();

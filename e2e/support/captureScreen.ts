@@ -1,4 +1,6 @@
-import { type Page, test } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
+
+import { getVisibleText } from './navigation';
 
 /** Writes screenshots/WIDTHxHEIGHT/NAME.png, for the viewport of the running Playwright project. */
 export async function captureScreen(page: Page, name: string) {
@@ -8,4 +10,9 @@ export async function captureScreen(page: Page, name: string) {
     path: `screenshots/${width}x${height}/${name}.png`,
     animations: 'disabled',
   });
+}
+
+export async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+  await captureScreen(page, name);
 }

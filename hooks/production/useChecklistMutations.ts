@@ -1,4 +1,4 @@
-import type { UseMutateFunction } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import type { PieceUnit } from '@/domain/production/pieceChecks';
@@ -23,11 +23,11 @@ function useFeedbackCallbacks(successFeedback: HapticFeedback) {
   };
 }
 
-export function useSetPiecesChecked(): UseMutateFunction<void, Error, CheckChange> {
+export function useSetPiecesChecked(): UseMutationResult<void, Error, CheckChange> {
   return useDatabaseMutation(
     (store, { units, checked }: CheckChange) => setPiecesChecked(store, units, checked),
     useFeedbackCallbacks('selection'),
-  ).mutate;
+  );
 }
 
 export function useSetOpeningStage(opening: Opening): (stage: OpeningStage['stage']) => void {

@@ -95,7 +95,7 @@ export function startWorker(settings: ServerSettings): ChildProcess {
 export function startMailSink(settings: ServerSettings, mailDirectory?: string): ChildProcess {
   const handlerArguments = mailDirectory
     ? ['--class=aiosmtpd.handlers.Mailbox', mailDirectory]
-    : [];
+    : ['--class=mail_printer.MailPrinter'];
   return startPythonModule(settings, [
     'aiosmtpd',
     '--nosetuid',

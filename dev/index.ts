@@ -5,7 +5,6 @@ import Constants from 'expo-constants';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 
-
 import { createBrowserDeviceServices } from './browser/createBrowserDeviceServices';
 import { API_PORT } from './ports';
 

@@ -82,6 +82,9 @@ export function SawPieceRow({ piece, isChecked, isNext, onChange, onRecut }: Pro
   );
 }
 
+// The angles and Recut are equally wide, so that a tick does not rewrap the row and move the next.
+const TRAILING_WIDTH = 76;
+
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
@@ -103,6 +106,11 @@ const styles = StyleSheet.create({
   },
   length: { fontSize: 46, fontWeight: '700', fontVariant: ['tabular-nums'] },
   tabletLength: { fontSize: 64 },
-  angles: { alignItems: 'center', gap: 2 },
-  recut: { marginRight: spacing.md },
+  angles: { minWidth: TRAILING_WIDTH, alignItems: 'center', gap: 2 },
+  recut: {
+    minWidth: TRAILING_WIDTH,
+    paddingHorizontal: spacing.sm,
+    marginLeft: -spacing.xs,
+    marginRight: spacing.md,
+  },
 });

@@ -45,6 +45,12 @@ export function NoticeCard({ item, actions }: Props) {
         changes={listChangedFields(previous_record, current_record)}
         beforeHeading={t(isRemeasured ? 'sync.notice.before' : 'sync.notice.yours')}
       />
+      {canRestore && item.resetCheckCount > 0 && (
+        <Banner
+          tone="warning"
+          message={t('sync.notice.restoreResetsChecks', { count: item.resetCheckCount })}
+        />
+      )}
       <ButtonRow>
         <Button
           variant={canRestore ? 'text' : 'outline'}

@@ -94,6 +94,21 @@ test("prompts about a colleague's change, shows both values, and restores", asyn
   expect((await store.get('opening', opening.id)).height_mm).toBe(1400);
 });
 
+test('warns that Restore would reset the ticks of the current version', async () => {
+  const { store, save, receiveEdit } = await renderWithActions();
+  const opening = buildOpening();
+  const remeasured = buildOpening({ id: opening.id, width_mm: 1250 });
+  await save('opening', opening);
+  await receiveEdit('opening', remeasured);
+  await act(() => setPiecesChecked(store, listPieceUnits(remeasured), true));
+
+  await pressButton('Sync status: Synced, 1 notice');
+
+  expect(
+    await screen.findByText(/^2 pieces of the current version are already cut/),
+  ).toBeOnTheScreen();
+});
+
 test('tells a workshop member who remeasured an opening, without Restore', async () => {
   const opening = buildOpening();
   const { store, receiveEdit } = await renderWithActions({

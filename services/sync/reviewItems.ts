@@ -1,4 +1,5 @@
 import type { RecordReader } from '@/services/database/recordReader';
+import { getOpeningProgress } from '@/services/database/repositories/production';
 import type { SyncRecord } from '@/types/records';
 
 import { listFailedRecords, type FailedRecord } from './failedRecords';
@@ -10,8 +11,13 @@ const MAX_ITEM_COUNT = 50;
 /** `location` names the project, and for a child of an opening also the opening. */
 export type FailedItem = FailedRecord & { location: string };
 
-/** `authorName` is empty for a member whose account was deleted. */
-export type NoticeItem = SyncNotice & { location: string; authorName: string };
+export type NoticeItem = SyncNotice & {
+  location: string;
+  /** Empty for a member whose account was deleted. */
+  authorName: string;
+  /** The checked pieces that Restore would reset. */
+  resetCheckCount: number;
+};
 
 async function getLocation(reader: RecordReader, { data }: SyncRecord): Promise<string> {
   if ('project_id' in data) {
@@ -22,11 +28,19 @@ async function getLocation(reader: RecordReader, { data }: SyncRecord): Promise<
   return [await getLocation(reader, opening), opening.data.ref].filter(Boolean).join(' · ');
 }
 
+async function countChecksResetBy(reader: RecordReader, restored: SyncRecord): Promise<number> {
+  if (restored.type !== 'opening' || restored.deleted_at) return 0;
+  const opening = await reader.get('opening', restored.id);
+  if (opening?.calculation_id === restored.data.calculation_id) return 0;
+  return (await getOpeningProgress(reader, restored.id))?.checked_count ?? 0;
+}
+
 export async function getNoticeItem(reader: RecordReader, notice: SyncNotice): Promise<NoticeItem> {
   const authorId = notice.current_record.updated_by;
   const author = authorId === null ? null : await reader.getRecord('member', authorId);
   const location = await getLocation(reader, notice.current_record);
-  return { ...notice, location, authorName: author?.data.display_name ?? '' };
+  const resetCheckCount = await countChecksResetBy(reader, notice.previous_record);
+  return { ...notice, location, authorName: author?.data.display_name ?? '', resetCheckCount };
 }
 
 /** Lists the rejected records and the notices, with the names needed to show them. */

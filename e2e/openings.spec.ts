@@ -16,6 +16,7 @@ import {
   saveOpening,
   startOpening,
 } from './support/openingEditor';
+import { openCamera } from './support/survey';
 
 const WINDOW: OpeningSeed = {
   series: 'Generic aluminium composite',
@@ -131,15 +132,13 @@ test('field case 10: reads "1 200" and "1400 mm", and refuses "1.200"', async ({
 });
 
 test('field case 14: the draft survives a kill in the camera', async ({ page, company }) => {
-  await page.context().grantPermissions(['camera']);
   await openOpeningsTab(page, company);
   await startOpening(page, { width: 1200, height: 1400 });
-  await getButton(page, 'Take a photo').first().click();
+  await openCamera(page);
   await getButton(page, 'Shutter').click();
   await expect(page.getByLabel('1 photo', { exact: true }).first()).toBeAttached();
   await getButton(page, 'Done').click();
-  await getButton(page, 'Take a photo').first().click();
-  await expect(getButton(page, 'Shutter')).toBeEnabled();
+  await openCamera(page);
   await page.reload();
 
   await expect(getField(page, 'Width')).toHaveValue('1200');

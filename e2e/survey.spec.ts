@@ -15,6 +15,7 @@ import {
 import { drawSitePhoto } from './support/sitePhoto';
 import {
   fillSignature,
+  openCamera,
   pickFromGallery,
   saveSignature,
   startVoiceNote,
@@ -84,12 +85,9 @@ test('photos taken in a row survive the app being killed before Save', async ({
   page,
   company,
 }) => {
-  await page.context().grantPermissions(['camera']);
   await openOpeningsTab(page, company);
   await startOpening(page, { width: 1200, height: 1400 });
-  await getButton(page, 'Take a photo').click();
-  // In a browser, expo-camera reports that it is ready before the first frame arrives.
-  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+  await openCamera(page);
   await getButton(page, 'Shutter').click();
   await getButton(page, 'Shutter').click();
   await expect(getVisibleText(page, '2 photos')).toBeVisible();

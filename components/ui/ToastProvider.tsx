@@ -52,43 +52,44 @@ function ToastView({
   }
 
   return (
-    <KeyboardStickyView
-      offset={{ opened: insets.bottom }}
+    <View
       style={[
         styles.container,
-        { bottom: insets.bottom + BOTTOM_OFFSET },
+        { paddingBottom: insets.bottom + BOTTOM_OFFSET },
         !action && styles.untouchable,
       ]}
     >
-      <View role="status" style={[styles.toast, isError && styles.error]}>
-        <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color={colors.textOnNavy} />
-        <AppText variant="detail" color={colors.textOnNavy} style={layoutStyles.fill}>
-          {message}
-        </AppText>
-        {action && (
-          <Touchable onPress={runAction} style={styles.action}>
-            <AppText variant="label" color={isError ? colors.textOnNavy : colors.orange}>
-              {action.label}
-            </AppText>
-          </Touchable>
-        )}
-      </View>
-    </KeyboardStickyView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.column}>
+        <View role="status" style={[styles.toast, isError && styles.error]}>
+          <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color={colors.textOnNavy} />
+          <AppText variant="detail" color={colors.textOnNavy} style={layoutStyles.fill}>
+            {message}
+          </AppText>
+          {action && (
+            <Touchable onPress={runAction} style={styles.action}>
+              <AppText variant="label" color={isError ? colors.textOnNavy : colors.orange}>
+                {action.label}
+              </AppText>
+            </Touchable>
+          )}
+        </View>
+      </KeyboardStickyView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    inset: 0,
     alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
   untouchable: { pointerEvents: 'none' },
+  column: { width: '100%', maxWidth: 480 },
   toast: {
-    width: '100%',
-    maxWidth: 480,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

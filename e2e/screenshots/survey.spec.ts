@@ -6,6 +6,7 @@ import { openOpening, openOpeningsTab } from '@/e2e/support/openingEditor';
 import { drawSitePhoto } from '@/e2e/support/sitePhoto';
 import {
   fillSignature,
+  openCamera,
   pickFromGallery,
   saveSignature,
   startVoiceNote,
@@ -56,9 +57,7 @@ test('photos and voice notes', async ({ page, company }) => {
   await confirmDialog(page, 'Cancel');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 
-  await page.context().grantPermissions(['camera']);
-  await getButton(page, 'Take a photo').click();
-  await expect(getButton(page, 'Shutter')).toBeEnabled();
+  await openCamera(page);
   await captureScreen(page, 'media-camera');
 });
 

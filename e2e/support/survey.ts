@@ -18,6 +18,13 @@ export async function pickFromGallery(page: Page, photos: Buffer[]) {
   await expect(getButton(page, new RegExp(`^Photo ${photos.length} of`))).toBeVisible();
 }
 
+export async function openCamera(page: Page) {
+  await page.context().grantPermissions(['camera']);
+  await getButton(page, 'Take a photo').first().click();
+  // In a browser, expo-camera reports that it is ready before the first frame arrives.
+  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+}
+
 /** Uploads a photo as another device would. */
 export async function uploadPhoto(http: AxiosInstance, openingId: string, photo: Buffer) {
   const form = new FormData();

@@ -23,7 +23,7 @@ test('a project in production', async ({ page, company }) => {
   ]);
   await signIn(page, company.admin);
   await openProject(page, 'Ground floor', 'Cutting list');
-  await captureWhenVisible(page, 'Piece · opening', 'cutting-list');
+  await captureWhenVisible(page, 'Frame, horizontal', 'cutting-list');
   await page.getByRole('radio', { name: 'Glass' }).click();
   await captureWhenVisible(page, 'Pane 1', 'glass-list');
 

@@ -21,8 +21,7 @@ import {
   startVoiceNote,
   uploadPhoto,
 } from './support/survey';
-
-const WINDOW = { series: 'Generic aluminium composite', width_mm: 1200, height_mm: 1400 };
+import { WINDOW_SEED } from './support/workshopSeeds';
 
 async function expectViewedPhotoSize(page: Page, name: string, width: number, height: number) {
   const image = page.getByRole('img', { name, exact: true });
@@ -106,7 +105,7 @@ test('a voice note still recording at Save plays on a second device', async ({
   company,
   openDevice,
 }) => {
-  await openOpeningsTab(page, company, [WINDOW]);
+  await openOpeningsTab(page, company, [WINDOW_SEED]);
   await openOpening(page, 'W1');
   await startVoiceNote(page);
   await saveOpening(page);
@@ -124,7 +123,10 @@ test('a mistyped diagonal is found and corrected before leaving the site', async
   page,
   company,
 }) => {
-  await openOpeningsTab(page, company, [WINDOW, { ...WINDOW, diag1_mm: 1484, diag2_mm: 1844 }]);
+  await openOpeningsTab(page, company, [
+    WINDOW_SEED,
+    { ...WINDOW_SEED, diag1_mm: 1484, diag2_mm: 1844 },
+  ]);
   await getButton(page, /^Check and report/).click();
 
   await getButton(page, /^W2\. A diagonal of 1484 mm/).click();
@@ -138,7 +140,7 @@ test('the report has the photos and the signature, and says when an opening chan
   page,
   company,
 }) => {
-  const { openings } = await company.addProject([WINDOW]);
+  const { openings } = await company.addProject([WINDOW_SEED]);
   await uploadPhoto(company.http, openings[0].id, await drawSitePhoto(page));
   await signIn(page, company.admin);
   await openProject(page);

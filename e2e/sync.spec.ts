@@ -2,8 +2,7 @@ import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
 import { getVisibleText, openProject, waitUntilSynced } from './support/navigation';
 import { addOpening, editOpening, getOpeningCard, openOpeningsTab } from './support/openingEditor';
-
-const WINDOW = { series: 'Generic aluminium composite', width_mm: 1200, height_mm: 1400 };
+import { WINDOW_SEED } from './support/workshopSeeds';
 
 test('acceptance 8: an opening added offline goes from pending to synced and reaches a second device', async ({
   page,
@@ -34,7 +33,7 @@ test('a surveyor restores the measurement that a colleague replaced', async ({
   company,
   openDevice,
 }) => {
-  await openOpeningsTab(page, company, [WINDOW]);
+  await openOpeningsTab(page, company, [WINDOW_SEED]);
   const secondDevice = await openDevice(await company.addMember('surveyor'));
   await openProject(secondDevice);
   await page.context().setOffline(true);

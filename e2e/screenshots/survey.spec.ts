@@ -12,13 +12,13 @@ import {
   startVoiceNote,
   uploadPhoto,
 } from '@/e2e/support/survey';
+import { WINDOW_SEED } from '@/e2e/support/workshopSeeds';
 import { buildMedia } from '@/test/mediaFixtures';
 
-const WINDOW = { series: 'Generic aluminium composite', width_mm: 1200, height_mm: 1400 };
-const FITTED_WINDOW = { ...WINDOW, gap_left_mm: 10, gap_right_mm: 10 };
+const FITTED_WINDOW = { ...WINDOW_SEED, gap_left_mm: 10, gap_right_mm: 10 };
 
 test('photos and voice notes', async ({ page, company }) => {
-  const { openings } = await company.addProject([{ ...WINDOW, room: 'Kitchen' }]);
+  const { openings } = await company.addProject([{ ...WINDOW_SEED, room: 'Kitchen' }]);
   await uploadPhoto(company.http, openings[0].id, await drawSitePhoto(page));
   await company.pushRecords([['media', buildMedia({ opening_id: openings[0].id })]]);
   await page.context().grantPermissions([]);
@@ -64,9 +64,9 @@ test('photos and voice notes', async ({ page, company }) => {
 test('check with findings', async ({ page, company }) => {
   await openOpeningsTab(page, company, [
     { ...FITTED_WINDOW, room: 'Kitchen', diag1_mm: 1484, diag2_mm: 1844 },
-    { ...WINDOW, ref: 'W1', room: 'Second-floor guest bathroom, beside the linen cupboard' },
-    { ...WINDOW, room: 'Stairs', width_mm: 200, gap_left_mm: 90, gap_right_mm: 90 },
-    ...Array(40).fill(WINDOW),
+    { ...WINDOW_SEED, ref: 'W1', room: 'Second-floor guest bathroom, beside the linen cupboard' },
+    { ...WINDOW_SEED, room: 'Stairs', width_mm: 200, gap_left_mm: 90, gap_right_mm: 90 },
+    ...Array(40).fill(WINDOW_SEED),
   ]);
   await getButton(page, /^Check and report/).click();
   await expect(getVisibleText(page, '3 openings need another look')).toBeVisible();
@@ -98,7 +98,7 @@ test('signature', async ({ page, company }) => {
 });
 
 test('read-only and empty', async ({ page, company }) => {
-  const { openings } = await company.addProject([WINDOW]);
+  const { openings } = await company.addProject([WINDOW_SEED]);
   await signIn(page, await company.addMember('workshop'));
   await openProject(page);
   await getButton(page, /^Check and report/).click();

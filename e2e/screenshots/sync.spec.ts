@@ -10,8 +10,7 @@ import { getButton } from '@/e2e/support/locators';
 import { getVisibleText, openProject, signIn, waitUntilSynced } from '@/e2e/support/navigation';
 import { addOpening, editOpening, openOpeningsTab } from '@/e2e/support/openingEditor';
 import { buildLogin } from '@/e2e/support/testCompany';
-
-const WINDOW = { series: 'Generic aluminium composite', width_mm: 1200, height_mm: 1400 };
+import { WINDOW_SEED } from '@/e2e/support/workshopSeeds';
 
 async function captureSheet(page: Page, expectedText: string, name: string) {
   await getButton(page, /^Sync status/).click();
@@ -39,7 +38,7 @@ test('first sync', async ({ page, company }) => {
 });
 
 test('synced, offline and failed', async ({ page, company }) => {
-  await openOpeningsTab(page, company, [WINDOW], await company.addMember('surveyor'));
+  await openOpeningsTab(page, company, [WINDOW_SEED], await company.addMember('surveyor'));
   await waitUntilSynced(page);
   await captureSheet(page, 'Everything is synced', 'sync-sheet-synced');
   await getButton(page, 'Close').click();
@@ -62,12 +61,12 @@ test('synced, offline and failed', async ({ page, company }) => {
 });
 
 test('remeasured', async ({ page, company }) => {
-  const { openings } = await company.addProject([{ ...WINDOW, checkedCount: 2 }]);
+  const { openings } = await company.addProject([{ ...WINDOW_SEED, checkedCount: 2 }]);
   const surveyor = await addMember(company.http, 'surveyor', buildLogin('surveyor'));
   await signIn(page, company.admin);
   await waitUntilSynced(page);
 
-  const series = company.getOfficialSeries(WINDOW.series);
+  const series = company.getOfficialSeries(WINDOW_SEED.series);
   const remeasured = calculateOpening({ ...openings[0], height_mm: 1385 }, series, randomUUID);
   await pushRecords(surveyor, [['opening', remeasured]]);
   await expect(getButton(page, 'Review')).toBeVisible();
@@ -75,7 +74,7 @@ test('remeasured', async ({ page, company }) => {
 });
 
 test('notices', async ({ page, company }) => {
-  const { openings } = await company.addProject([WINDOW]);
+  const { openings } = await company.addProject([WINDOW_SEED]);
   await signIn(page, await company.addMember('surveyor'));
   await openProject(page);
   await editOpening(page, 'W1', { width: 1210, room: 'Kitchen', notes: 'Sill slopes outward' });

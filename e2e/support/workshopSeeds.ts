@@ -39,3 +39,9 @@ export const DOOR_SEED: OpeningSeed = {
 
 /** Its series has no fixed section, so it has a calculation error. */
 export const UNSUPPORTED_SEED: OpeningSeed = { ...SLIDER_SEED, ref: 'W9', sections: [{}] };
+
+export const WINDOW_SEED: OpeningSeed = {
+  series: 'Generic aluminium composite',
+  width_mm: 1200,
+  height_mm: 1400,
+};

@@ -1,6 +1,7 @@
 import { colors } from '@/constants/theme';
 import { SIGNATURE_CANVAS, SIGNATURE_VIEW_BOX } from '@/domain/survey/signaturePath';
 import { formatSignedBy, type Survey } from '@/domain/survey/survey';
+import { sumBy } from '@/utils/sumBy';
 
 import { buildPdfDocument, renderFacts } from './buildPdfDocument';
 import type { DocumentContext, PdfDocument } from './documentContext';
@@ -87,7 +88,7 @@ export function buildSurveyReport(
     body: [
       renderFacts([
         [t('survey.report.openings'), openings.length],
-        [t('survey.report.units'), openings.reduce((sum, { opening }) => sum + opening.qty, 0)],
+        [t('survey.report.units'), sumBy(openings, ({ opening }) => opening.qty)],
       ]),
       isSignatureOutdated && renderOutdatedNotice(context),
       openings.map((item) =>

@@ -12,6 +12,7 @@ import {
   isRecalculationSafe,
   type RecalculationPreview,
 } from '@/domain/cut-list/previewRecalculation';
+import { sumBy } from '@/utils/sumBy';
 
 import { RecalculationCard } from './RecalculationCard';
 
@@ -31,7 +32,7 @@ export function RecalculationList({ previews, isSaving, onRecalculate }: Props) 
   const selected = previews.filter(isSelected);
 
   async function confirmAndRecalculate(): Promise<void> {
-    const count = selected.reduce((sum, preview) => sum + preview.resetCheckCount, 0);
+    const count = sumBy(selected, (preview) => preview.resetCheckCount);
     const isConfirmed =
       count === 0 ||
       (await requestConfirmation({

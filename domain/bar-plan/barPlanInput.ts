@@ -1,4 +1,5 @@
 import { FIELD_LIMITS } from '@/constants/fieldLimits';
+import { sumBy } from '@/utils/sumBy';
 
 import type { Cut } from './cutRules';
 
@@ -21,7 +22,7 @@ export const PIECE_LIMIT = FIELD_LIMITS.BarPlanData.bars.maxItems;
 const MAXIMUM_LENGTH = 1_000_000;
 
 export function countPieces(pieces: { qty: number }[]): number {
-  return pieces.reduce((total, { qty }) => total + qty, 0);
+  return sumBy(pieces, ({ qty }) => qty);
 }
 
 /** Throws a RangeError that names the first invalid value. */

@@ -1,4 +1,5 @@
 import type { Angle } from '@/types/records';
+import { sumBy } from '@/utils/sumBy';
 
 /** The geometry of a piece. `angle_deg` defaults to 90, and `end_angle_deg` to `angle_deg`. */
 export type Cut = { length_mm: number; angle_deg?: Angle; end_angle_deg?: Angle };
@@ -41,8 +42,8 @@ export function getUsableOffcutLength(
 
 /** Gives the share of the stock that no piece or kerf consumes, from 0 to 100. */
 export function getWastePercentage(bars: { stock_mm: number; offcut_mm: number }[]): number {
-  const totalStock = bars.reduce((total, bar) => total + bar.stock_mm, 0);
-  const totalOffcut = bars.reduce((total, bar) => total + bar.offcut_mm, 0);
+  const totalStock = sumBy(bars, (bar) => bar.stock_mm);
+  const totalOffcut = sumBy(bars, (bar) => bar.offcut_mm);
   return totalStock === 0 ? 0 : (totalOffcut * 100) / totalStock;
 }
 

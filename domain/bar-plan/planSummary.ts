@@ -1,4 +1,5 @@
 import { groupBy } from '@/utils/groupBy';
+import { sumBy } from '@/utils/sumBy';
 
 import { type CheckedKeys, isBarStarted } from './cutProgress';
 import { getSawLoss, getWastePercentage } from './cutRules';
@@ -68,8 +69,4 @@ function listOrderLines(views: readonly PlanView[], checkedKeys: CheckedKeys): O
 
 function listNewBars({ bars }: PlanView): BarView[] {
   return bars.filter((bar) => bar.source === 'new');
-}
-
-function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((total, item) => total + getValue(item), 0);
 }

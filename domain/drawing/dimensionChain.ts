@@ -1,3 +1,5 @@
+import { sumBy } from '@/utils/sumBy';
+
 import type { Point } from './geometry';
 import { type Annotations, estimateTextWidth } from './labels';
 import { createPolyline, roundCoordinate } from './shapes';
@@ -31,7 +33,7 @@ export const INLINE_BAND_WIDTH = BAND_OFFSETS.inline.end;
 
 /** Returns the length that the chain's labels need when they are set side by side. */
 export function getLabelRowLength({ lengthsMm }: DimensionChain): number {
-  return listSpans(lengthsMm, 1).reduce((sum, span) => sum + span.labelLength, 0);
+  return sumBy(listSpans(lengthsMm, 1), (span) => span.labelLength);
 }
 
 export function buildDimensionChain(

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { listCells } from '@/domain/opening/listCells';
 import type { Opening, Pane } from '@/types/records';
 import { groupBy } from '@/utils/groupBy';
+import { sumBy } from '@/utils/sumBy';
 
 import { hasCalculationError } from './hasCalculationError';
 
@@ -39,7 +40,7 @@ export function listPaneRows(opening: Opening): PaneRow[] {
 }
 
 export function countPanes(rows: readonly PaneRow[]): number {
-  return rows.reduce((sum, { pane }) => sum + (pane?.qty ?? 0), 0);
+  return sumBy(rows, ({ pane }) => pane?.qty ?? 0);
 }
 
 export function formatGlazing(t: TFunction, { glazing, isFabric }: GlazingGroup): string {

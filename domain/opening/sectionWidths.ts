@@ -1,3 +1,5 @@
+import { sumBy } from '@/utils/sumBy';
+
 import { getFrameSize } from './getFrameSize';
 import type { Measurements } from './measurements';
 
@@ -6,7 +8,7 @@ const SECTION_SUM_TOLERANCE_MM = 1;
 type SectionWidths = { width_mm: number; sections: readonly { width_mm: number }[] };
 
 export function sumSectionWidths(sections: SectionWidths['sections']): number {
-  return sections.reduce((sum, section) => sum + section.width_mm, 0);
+  return sumBy(sections, (section) => section.width_mm);
 }
 
 /** Tells whether the sections add up to the measured `width_mm`, within 1 mm. */

@@ -1,4 +1,5 @@
 import type { Opening, OpeningStage, PieceCheck } from '@/types/records';
+import { sumBy } from '@/utils/sumBy';
 
 import { filterCurrentChecks } from './pieceChecks';
 
@@ -15,7 +16,7 @@ export function calculateOpeningProgress(
   checks: readonly PieceCheck[],
   stageRecords: readonly OpeningStage[],
 ): OpeningProgress {
-  const piece_count = opening.cut_pieces.reduce((sum, piece) => sum + piece.qty, 0);
+  const piece_count = sumBy(opening.cut_pieces, (piece) => piece.qty);
   const checked_count = filterCurrentChecks(opening, checks).length;
   if (piece_count === 0 || checked_count < piece_count) {
     return { stage: 'to_cut', piece_count, checked_count };

@@ -4,6 +4,7 @@ import { getProjectStatus, type StageCounts } from '@/domain/production/projectS
 import { getLatestTimestamp } from '@/utils/getLatestTimestamp';
 import { groupBy } from '@/utils/groupBy';
 import { normalizeSearchText } from '@/utils/normalizeSearchText';
+import { sumBy } from '@/utils/sumBy';
 
 import { formatRecordKey, isOneOf, writeInChunks, type RecordKey } from './bulkSql';
 import type { Sql, WriteContext } from './database';
@@ -68,7 +69,7 @@ function buildSummary(
     client_id,
     client_name,
     status: getProjectStatus({ stageCounts, hasCheckedPiece, hasBarPlan }),
-    opening_count: totals.reduce((sum, total) => sum + total.opening_count, 0),
+    opening_count: sumBy(totals, (total) => total.opening_count),
     stage_counts: stageCounts,
     last_edited_at: getLatestTimestamp([
       project.updated_at,

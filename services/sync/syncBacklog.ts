@@ -4,6 +4,7 @@ import type { Sql } from '@/services/database/database';
 import type { RecordReader } from '@/services/database/recordReader';
 import { mediaFiles, records, syncNotices, syncQueue } from '@/services/database/schema';
 import type { RecordType } from '@/types/records';
+import { sumBy } from '@/utils/sumBy';
 
 export type SyncBacklog = {
   /** Queued records, with pending uploads counted under `media`. */
@@ -50,7 +51,7 @@ async function selectBacklog(db: Sql): Promise<SyncBacklog> {
 
   return {
     pendingByType,
-    pendingCount: pendingByType.reduce((sum, entry) => sum + entry.count, 0),
+    pendingCount: sumBy(pendingByType, (entry) => entry.count),
     failedCount: await db.$count(syncQueue, isNotNull(syncQueue.error_code)),
     noticeCount: await db.$count(syncNotices),
   };

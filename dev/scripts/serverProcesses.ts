@@ -7,6 +7,12 @@ import { createDatabaseIfMissing } from './postgres';
 import { waitUntilListening } from './processes';
 import { REDIS_URL } from './serviceUrls';
 
+/**
+ * Longer than any client keeps an idle connection (Node 5 s, Chromium and OkHttp 300 s). A server
+ * that closes first resets the request that a client sends at that instant.
+ */
+const KEEP_ALIVE_TIMEOUT_S = 360;
+
 export type ServerSettings = {
   databaseUrl: string;
   jwtSecret: string;
@@ -72,6 +78,7 @@ export async function startApi(settings: ServerSettings): Promise<ChildProcess> 
     `--host=${apiHost}`,
     `--port=${apiPort}`,
     '--log-level=warning',
+    `--timeout-keep-alive=${KEEP_ALIVE_TIMEOUT_S}`,
     '--timeout-graceful-shutdown=2',
   ]);
   await waitUntilListening(api, apiPort);

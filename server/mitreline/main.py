@@ -1,5 +1,7 @@
 """The API's entry point: `python -m uvicorn mitreline.main:app`."""
 
+import gc
+
 from fastapi.middleware.cors import CORSMiddleware
 
 from mitreline.api import create_app
@@ -19,3 +21,6 @@ app.add_middleware(
     allow_headers=["Authorization", "If-None-Match"],
     expose_headers=["ETag", "Retry-After"],
 )
+
+# Otherwise each full collection scans the imported modules, and pauses every request for 0.1 s.
+gc.freeze()

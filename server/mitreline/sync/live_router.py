@@ -18,6 +18,8 @@ router = APIRouter()
 _AUTHENTICATION_TIMEOUT_SECONDS = 10
 # Each signal causes a pull. Without a minimum, the load grows with writers times readers.
 _MIN_SIGNAL_INTERVAL_SECONDS = 0.4
+# Lets a burst of pushes commit before the pulls for its first change compete with it.
+_SIGNAL_DELAY_SECONDS = 0.2
 _UNAUTHORIZED_CLOSE_CODE = 4401
 
 
@@ -58,8 +60,9 @@ async def _send_signals(websocket: WebSocket, claims: TokenClaims | None) -> Non
             with watch_company(claims.company_id) as change:
                 while await run_in_threadpool(find_caller, claims):
                     await websocket.send_json({"type": "changed"})
-                    await asyncio.sleep(_MIN_SIGNAL_INTERVAL_SECONDS)
+                    await asyncio.sleep(_MIN_SIGNAL_INTERVAL_SECONDS - _SIGNAL_DELAY_SECONDS)
                     await change.wait()
+                    await asyncio.sleep(_SIGNAL_DELAY_SECONDS)
                     change.clear()
     except SQLAlchemyError:
         await websocket.close(status.WS_1013_TRY_AGAIN_LATER)

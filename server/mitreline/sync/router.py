@@ -1,30 +1,29 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Request, Response
+from fastapi.concurrency import run_in_threadpool
 
 from mitreline.auth.dependencies import AnyMember
-from mitreline.database import begin_snapshot, begin_transaction
+from mitreline.database import begin_snapshot
 from mitreline.schemas import Timestamp
-from mitreline.sync.live import publish_change
+from mitreline.sync.group_commit import submit_push
 from mitreline.sync.parsing import parse_record
 from mitreline.sync.pull import read_page
-from mitreline.sync.push import apply_push
+from mitreline.sync.push import Push
 from mitreline.sync.schemas import PullResponse, PushRequest, PushResponse
 
 router = APIRouter(prefix="/sync", tags=["sync"])
 
 
 @router.post("/push")
-def push_records(body: PushRequest, caller: AnyMember) -> PushResponse:
+async def push_records(request: Request, body: PushRequest, caller: AnyMember) -> PushResponse:
     """Apply records by last write wins, and return the stored version of each."""
-    items = [parse_record(item) for item in body.records]
-    with begin_transaction() as session:
-        outcome = apply_push(session, caller, items)
-    if outcome.has_changes:
-        publish_change(caller.company_id)
-    return PushResponse(results=outcome.results)
+    items = await run_in_threadpool(list, map(parse_record, body.records))
+    results = await submit_push(Push(caller, items), size_bytes=len(await request.body()))
+    return PushResponse(results=results)
 
 
-@router.get("/pull")
-def pull_records(caller: AnyMember, since: Timestamp | None = None) -> PullResponse:
+@router.get("/pull", response_model=PullResponse)
+def pull_records(caller: AnyMember, since: Timestamp | None = None) -> Response:
     """Return a page of the records that changed after since, the cursor of the previous page."""
     with begin_snapshot() as session:
-        return read_page(session, caller.company_id, since)
+        page = read_page(session, caller.company_id, since)
+    return Response(page, media_type="application/json")

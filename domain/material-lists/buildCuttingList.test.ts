@@ -40,6 +40,13 @@ test.each([
   expect(buildCuttingList([buildItem(), item])).toHaveLength(2);
 });
 
+test.each([
+  ['code', buildItem({ cut_pieces: [buildCutPiece({ code: 'f1' })] }, { finish: 'matt' })],
+  ['finish', buildItem({}, { finish: 'Matt' })],
+])('ignores the case of the %s, as the bar plan does', (_, item) => {
+  expect(buildCuttingList([buildItem({}, { finish: 'matt' }), item])).toHaveLength(1);
+});
+
 test("joins the same code across one manufacturer's series", () => {
   const items = ['first', 'second'].map((series_id) =>
     buildItem({ series_id, series_manufacturer: 'SODAL' }),

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { translatePieceName } from '@/domain/cut-list/translatePieceName';
 import type { OpeningWithVariant } from '@/domain/opening/openingWithVariant';
+import { getColorKey } from '@/domain/variant/variantColor';
 import type { CutPiece, ProfileRole, Variant } from '@/types/records';
 import { groupBy } from '@/utils/groupBy';
 
@@ -40,17 +41,17 @@ export function buildCuttingList(openings: readonly OpeningWithVariant[]): Profi
     };
   });
   return [...groupBy(groups, (group) => group.supplierName).values()].flatMap((supplierGroups) =>
-    [...groupBy(supplierGroups, getColorKey).values()].flat(),
+    [...groupBy(supplierGroups, getVariantKey).values()].flat(),
   );
 }
 
-function getColorKey({ variant }: { variant: Variant | null }): string {
-  return JSON.stringify([variant?.color, variant?.finish]);
+function getVariantKey({ variant }: { variant: Variant | null }): string | null {
+  return variant && getColorKey(variant);
 }
 
 function getGroupKey({ opening, variant, piece }: PieceRow): string {
   const supplier = opening.series_manufacturer ?? opening.series_id;
-  return JSON.stringify([supplier, piece.code, variant?.color, variant?.finish]);
+  return JSON.stringify([supplier, piece.code, getVariantKey({ variant })]).toLowerCase();
 }
 
 /** Returns, for example, "Sash, mullion". */

@@ -22,6 +22,11 @@ export function isPresetColor(color: string): color is PresetColor {
   return Object.hasOwn(PRESET_COLORS, color);
 }
 
+/** Equal for variants whose pieces are cut from the same bars. */
+export function getColorKey({ color, finish }: Pick<Variant, 'color' | 'finish'>): string {
+  return JSON.stringify([color, finish]).toLowerCase();
+}
+
 /** Formats a colour and finish, such as "Anthracite, matt" or "RAL 5010". */
 export function formatColor(
   t: TFunction,

@@ -13,7 +13,7 @@ import { useCanWrite } from '@/hooks/useCanWrite';
 import type { NoticeItem } from '@/services/sync/reviewItems';
 
 import { ChangedFieldsTable } from './ChangedFieldsTable';
-import { describeNotice } from './describeNotice';
+import { describeCutPieceWarning, describeNotice } from './describeNotice';
 import { ItemTitle } from './ItemTitle';
 import type { ReviewActions } from './useReviewActions';
 
@@ -23,8 +23,8 @@ export function NoticeCard({ item, actions }: Props) {
   const { t, i18n } = useTranslation();
   const { member } = useSession();
   const { previous_record, current_record } = item;
-  const isRemeasured = item.kind === 'remeasured';
-  const canRestore = useCanWrite(previous_record.type) && !isRemeasured;
+  const cutPieceWarning = describeCutPieceWarning(t, item);
+  const canRestore = useCanWrite(previous_record.type) && !cutPieceWarning;
   const name = describeRecord(t, previous_record);
   const time = formatSyncTime(current_record.updated_at, i18n.language);
   const restoreLabel = t(
@@ -34,16 +34,16 @@ export function NoticeCard({ item, actions }: Props) {
   return (
     <Card>
       <ItemTitle
-        icon={isRemeasured ? 'resize-outline' : 'people-outline'}
-        tone={isRemeasured ? 'warning' : 'info'}
+        icon={cutPieceWarning ? 'cut-outline' : 'people-outline'}
+        tone={cutPieceWarning ? 'warning' : 'info'}
         title={name}
         detail={item.location}
       />
       <AppText variant="label">{`${describeNotice(t, item, member.user_id)} · ${time}`}</AppText>
-      {isRemeasured && <Banner tone="warning" message={t('sync.notice.checksReset')} />}
+      {cutPieceWarning && <Banner tone="warning" message={cutPieceWarning} />}
       <ChangedFieldsTable
         changes={listChangedFields(previous_record, current_record)}
-        beforeHeading={t(isRemeasured ? 'sync.notice.before' : 'sync.notice.yours')}
+        beforeHeading={t(cutPieceWarning ? 'sync.notice.before' : 'sync.notice.yours')}
       />
       {canRestore && item.resetCheckCount > 0 && (
         <Banner

@@ -21,8 +21,8 @@ export function SyncNoticePrompt() {
 
   const announceNotices = useEffectEvent(async () => {
     const notices = await takeUnannouncedNotices(store);
-    // A remeasurement comes first, because someone may be cutting the old lengths.
-    const notice = notices.find(({ kind }) => kind === 'remeasured') ?? notices[0];
+    // A change to cut pieces comes first, because someone may still be working on them.
+    const notice = notices.find(({ kind }) => kind !== 'replaced') ?? notices[0];
     if (!notice) return;
     const item = await getNoticeItem(store, notice);
     const summary = `${describeRecord(t, item.previous_record)}: ${describeNotice(t, item, member.user_id)}`;

@@ -73,6 +73,21 @@ test('remeasured', async ({ page, company }) => {
   await captureSheet(page, 'Changed elsewhere (1)', 'sync-sheet-remeasured');
 });
 
+test('hand and colour changed after cutting', async ({ page, company }) => {
+  const { openings, records } = await company.addProject([{ ...WINDOW_SEED, checkedCount: 2 }]);
+  const [, variant] = records.find(([type]) => type === 'variant');
+  const surveyor = await addMember(company.http, 'surveyor', buildLogin('surveyor'));
+  await signIn(page, company.admin);
+  await waitUntilSynced(page);
+
+  await pushRecords(surveyor, [
+    ['variant', { ...variant, color: 'anthracite' }],
+    ['opening', { ...openings[0], mount_side: 'external' }],
+  ]);
+  await expect(getButton(page, 'Review')).toBeVisible();
+  await captureSheet(page, 'Changed elsewhere (2)', 'sync-sheet-changed-after-cutting');
+});
+
 test('notices', async ({ page, company }) => {
   const { openings } = await company.addProject([WINDOW_SEED]);
   await signIn(page, await company.addMember('surveyor'));

@@ -52,7 +52,7 @@ export const syncQueue = sqliteTable(
 
 export const syncNotices = sqliteTable('sync_notices', {
   id: integer().primaryKey({ autoIncrement: true }),
-  kind: text({ enum: ['replaced', 'remeasured'] }).notNull(),
+  kind: text({ enum: ['replaced', 'remeasured', 'hand_changed', 'color_changed'] }).notNull(),
   is_announced: integer({ mode: 'boolean' }).notNull().default(false),
   previous_record: text({ mode: 'json' }).$type<SyncRecord>().notNull(),
   current_record: text({ mode: 'json' }).$type<SyncRecord>().notNull(),

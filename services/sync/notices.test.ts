@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { getPieceCheckId, listPieceUnits } from '@/domain/production/pieceChecks';
 import { getOpeningProgress, setPiecesChecked } from '@/services/database/repositories/production';
-import { buildClient, buildOpening, buildProject, buildSeries } from '@/test/factories';
+import {
+  buildClient,
+  buildOpening,
+  buildProject,
+  buildSection,
+  buildSeries,
+  buildVariant,
+} from '@/test/factories';
 import { startSyncedDevice } from '@/test/fakeServer/startSyncedDevice';
 
 import { dismissNoticesUpTo, restoreReplacedVersion, takeUnannouncedNotices } from './notices';
@@ -216,6 +223,51 @@ describe('a remeasured opening', () => {
     const { device, receiveEdit, listNotices, opening, unit } = await startWithOpening();
     await setPiecesChecked(device.store, [unit], true);
     await receiveEdit('opening', { ...opening, notes: 'Key at reception' });
+    expect(await listNotices()).toEqual([]);
+  });
+});
+
+describe('a change that keeps the checks', () => {
+  async function startWithCutOpening() {
+    const scenario = await startScenario('workshop');
+    const variant = buildVariant();
+    const { id: variant_id, project_id } = variant;
+    const sections = [buildSection({ kind: 'hinged' })];
+    const opening = buildOpening({ variant_id, project_id, sections, hinge: 'left' });
+    await scenario.receiveEdit('variant', variant);
+    await scenario.receiveEdit('opening', opening);
+    await setPiecesChecked(scenario.device.store, listPieceUnits(opening), true);
+    return { ...scenario, variant, opening };
+  }
+
+  test.each([
+    ['hinge side', { hinge: 'right' }],
+    ['mounting side', { mount_side: 'external' }],
+    ['viewing side', { view_side: 'external' }],
+    ['swing', { sections: [buildSection({ kind: 'hinged', swing_direction: 'outward' })] }],
+  ])('is reported for the %s', async (_, fields) => {
+    const { receiveEdit, listNotices, opening } = await startWithCutOpening();
+    await receiveEdit('opening', { ...opening, ...fields });
+    expect(await listNotices()).toMatchObject([{ kind: 'hand_changed' }]);
+  });
+
+  test('is reported for the colour of the variant', async () => {
+    const { receiveEdit, listNotices, variant } = await startWithCutOpening();
+    await receiveEdit('variant', { ...variant, color: 'anthracite' });
+    expect(await listNotices()).toMatchObject([{ kind: 'color_changed' }]);
+  });
+
+  test('is not reported for the name of the variant', async () => {
+    const { receiveEdit, listNotices, variant } = await startWithCutOpening();
+    await receiveEdit('variant', { ...variant, name: 'Street side' });
+    expect(await listNotices()).toEqual([]);
+  });
+
+  test('is not reported for the colour of another variant', async () => {
+    const { receiveEdit, listNotices, variant } = await startWithCutOpening();
+    const otherVariant = buildVariant({ project_id: variant.project_id });
+    await receiveEdit('variant', otherVariant);
+    await receiveEdit('variant', { ...otherVariant, color: 'anthracite' });
     expect(await listNotices()).toEqual([]);
   });
 });

@@ -1,38 +1,18 @@
-import { and, eq } from 'drizzle-orm';
-
-import { filterCurrentChecks } from '@/domain/production/pieceChecks';
 import { writeInChunks } from '@/services/database/bulkSql';
-import type { Sql, WriteContext } from '@/services/database/database';
-import {
-  selectLiveRows,
-  toEntity,
-  toSyncRecord,
-  type RecordRow,
-} from '@/services/database/recordRows';
-import { records, syncNotices } from '@/services/database/schema';
+import type { WriteContext } from '@/services/database/database';
+import { toSyncRecord, type RecordRow } from '@/services/database/recordRows';
+import { syncNotices } from '@/services/database/schema';
 import type { RowChange } from '@/services/database/writeRecordRows';
 
-type NoticeKind = typeof syncNotices.$inferSelect.kind;
+import { findCutPieceNoticeKind } from './findCutPieceNoticeKind';
+import type { SyncNotice } from './notices';
 
 function isLocalEditReplaced(previous: RecordRow, next: RecordRow): boolean {
   const isProgress = next.type === 'piece_check' || next.type === 'opening_stage';
-  return previous.is_local_edit && !next.is_local_edit && !isProgress;
+  return previous.is_local_edit && !isProgress;
 }
 
-async function areOwnChecksReset(
-  db: Sql,
-  previous: RecordRow,
-  next: RecordRow,
-  userId: string,
-): Promise<boolean> {
-  if (previous.type !== 'opening' || next.type !== 'opening') return false;
-  if (next.is_local_edit || previous.data.calculation_id === next.data.calculation_id) return false;
-  const isOwnCheck = and(eq(records.parent_id, previous.id), eq(records.updated_by, userId));
-  const checks = await selectLiveRows(db, 'piece_check', isOwnCheck);
-  return filterCurrentChecks(previous.data, checks.map(toEntity)).length > 0;
-}
-
-/** Adds a notice for each change that replaces this device's edit or resets the user's checks. */
+/** Adds a notice for each change that replaces this device's edit or affects the user's checks. */
 export async function raiseNotices(
   { db, changedTopics }: WriteContext,
   changes: readonly RowChange[],
@@ -40,15 +20,16 @@ export async function raiseNotices(
 ): Promise<void> {
   const notices: (typeof syncNotices.$inferInsert)[] = [];
   for (const { previous, next } of changes) {
-    if (!previous) continue;
-    const addNotice = (kind: NoticeKind): number =>
+    if (!previous || next.is_local_edit) continue;
+    const addNotice = (kind: SyncNotice['kind']): number =>
       notices.push({
         kind,
         previous_record: toSyncRecord(previous),
         current_record: toSyncRecord(next),
       });
     if (isLocalEditReplaced(previous, next)) addNotice('replaced');
-    if (await areOwnChecksReset(db, previous, next, userId)) addNotice('remeasured');
+    const cutPieceKind = await findCutPieceNoticeKind(db, previous, next, userId);
+    if (cutPieceKind) addNotice(cutPieceKind);
   }
   await writeInChunks(notices, (chunk) => db.insert(syncNotices).values(chunk));
   if (notices.length > 0) changedTopics.add('sync_notices');

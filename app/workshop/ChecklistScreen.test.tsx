@@ -70,6 +70,15 @@ test('moves through Assembling to Done, and back', async () => {
   expect(await screen.findByText('Cut')).toBeOnTheScreen();
 });
 
+test('Assembling stays in its position, disabled, once it is pressed', async () => {
+  await renderChecklist({ checkedCount: 6 });
+
+  await pressButton('Assembling');
+
+  await screen.findByRole('button', { name: 'Back to Cut' });
+  expect(screen.getByRole('button', { name: 'Assembling' })).toBeDisabled();
+});
+
 test('unchecking a part returns the opening to To cut', async () => {
   await renderChecklist({ checkedCount: 6 });
 

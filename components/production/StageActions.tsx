@@ -19,7 +19,7 @@ export function StageActions({ stage, onChange }: Props) {
   const isLocked = stage === 'to_cut';
   const previousStage = PREVIOUS_STAGES[stage];
 
-  // Done keeps its position, so that a double tap on it does not land on the back button.
+  // Going back has its own row, so that the second tap of a double tap never undoes the first.
   return (
     <>
       {isLocked && (
@@ -27,21 +27,21 @@ export function StageActions({ stage, onChange }: Props) {
           {t('production.checklist.tickToContinue')}
         </AppText>
       )}
+      {previousStage && (
+        <Button
+          variant="text"
+          icon="arrow-undo-outline"
+          label={t('production.checklist.backTo', { stage: t(`common.stage.${previousStage}`) })}
+          onPress={() => onChange(previousStage)}
+        />
+      )}
       <ButtonRow>
-        {previousStage ? (
-          <Button
-            variant="outline"
-            label={t('production.checklist.backTo', { stage: t(`common.stage.${previousStage}`) })}
-            onPress={() => onChange(previousStage)}
-          />
-        ) : (
-          <Button
-            variant="outline"
-            label={t('common.stage.assembling')}
-            disabled={isLocked}
-            onPress={() => onChange('assembling')}
-          />
-        )}
+        <Button
+          variant="outline"
+          label={t('common.stage.assembling')}
+          disabled={stage !== 'cut'}
+          onPress={() => onChange('assembling')}
+        />
         <Button
           label={t('common.stage.done')}
           disabled={isLocked || stage === 'done'}

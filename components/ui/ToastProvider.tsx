@@ -13,8 +13,10 @@ import { Touchable } from './Touchable';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
-/** Keeps the toast above a tab bar or a footer. */
-const BOTTOM_OFFSET = 88;
+/** Keeps the toast above a tab bar and the actions pinned to it. */
+const BOTTOM_OFFSET = 140;
+/** Keeps the toast above the footer that rises with the keyboard. */
+const KEYBOARD_OFFSET = 88;
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
@@ -59,7 +61,10 @@ function ToastView({
         !action && styles.untouchable,
       ]}
     >
-      <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.column}>
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom + BOTTOM_OFFSET - KEYBOARD_OFFSET }}
+        style={styles.column}
+      >
         <View role="status" style={[styles.toast, isError && styles.error]}>
           <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color={colors.textOnNavy} />
           <AppText variant="detail" color={colors.textOnNavy} style={layoutStyles.fill}>

@@ -11,17 +11,21 @@ import { ToastProvider } from '@/components/ui/ToastProvider';
 import { SessionProvider } from '@/contexts/SessionProvider';
 import { createI18n } from '@/locales/i18n';
 import type { DeviceServices } from '@/services/device/deviceServices';
-import { getDeviceLanguage, loadLanguage } from '@/services/language/languagePreference';
+import {
+  getDeviceLanguage,
+  getLocaleTag,
+  loadLanguage,
+} from '@/services/language/languagePreference';
 
 import { CrashScreen } from './CrashScreen';
 
 type Props = { deviceServices: DeviceServices; apiUrl: string; children: ReactNode };
 
 export function AppProviders({ deviceServices, apiUrl, children }: Props) {
-  const [i18n] = useState(() => createI18n(getDeviceLanguage()));
+  const [i18n] = useState(() => createI18n(getLocaleTag(getDeviceLanguage())));
 
   useEffect(() => {
-    void loadLanguage(deviceServices.preferences).then(i18n.changeLanguage);
+    void loadLanguage(deviceServices.preferences).then(getLocaleTag).then(i18n.changeLanguage);
   }, [deviceServices, i18n]);
 
   return (

@@ -15,14 +15,14 @@ export const LANGUAGE_NAMES = { en: 'English', es: 'Español', it: 'Italiano' } 
 
 export type Language = keyof typeof LANGUAGE_NAMES;
 
-export function isLanguage(code: string | null): code is Language {
-  return code !== null && Object.hasOwn(LANGUAGE_NAMES, code);
+export function isLanguage(code: string | null | undefined): code is Language {
+  return !!code && Object.hasOwn(LANGUAGE_NAMES, code);
 }
 
-export function createI18n(language: Language): i18n {
+export function createI18n(localeTag: string): i18n {
   const instance = createInstance();
   void instance.init({
-    lng: language,
+    lng: localeTag,
     fallbackLng: 'en',
     resources: { en: { translation: en }, es: { translation: es }, it: { translation: it } },
     initAsync: false,

@@ -6,7 +6,7 @@ import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useShowSaveError } from '@/hooks/useShowSaveError';
 import { type Language, LANGUAGE_NAMES } from '@/locales/i18n';
-import { saveLanguage } from '@/services/language/languagePreference';
+import { getLocaleTag, saveLanguage } from '@/services/language/languagePreference';
 
 const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
 
@@ -18,7 +18,10 @@ export function LanguageSheet({ onClose }: { onClose: () => void }) {
 
   function selectLanguage(language: Language): void {
     onClose();
-    saveLanguage(preferences, language).then(() => i18n.changeLanguage(language), showSaveError);
+    saveLanguage(preferences, language).then(
+      () => i18n.changeLanguage(getLocaleTag(language)),
+      showSaveError,
+    );
   }
 
   return (

@@ -14,6 +14,12 @@ export function getDeviceLanguage(): Language {
   );
 }
 
+/** Adds the device's region, which decides how dates and numbers are written: "en" gives "en-GB". */
+export function getLocaleTag(language: Language): string {
+  const [{ regionCode }] = getLocales();
+  return regionCode ? `${language}-${regionCode}` : language;
+}
+
 export async function loadLanguage(preferences: KeyValueStore): Promise<Language> {
   const storedLanguage = await preferences.get(LANGUAGE_KEY);
   return isLanguage(storedLanguage) ? storedLanguage : getDeviceLanguage();

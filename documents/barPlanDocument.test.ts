@@ -10,7 +10,7 @@ import { buildLabelsPdf } from './labelsDocument';
 async function renderDocuments(workshop) {
   const state = await workshop.getState();
   const planHtml = buildBarPlanPdf(buildDocumentContext(), state).html;
-  const labelsHtml = buildLabelsPdf(buildDocumentContext(), state.views).html;
+  const labelsHtml = buildLabelsPdf(buildDocumentContext(), state).html;
   return {
     planHtml,
     labelsHtml,
@@ -85,6 +85,15 @@ it('names the openings and the oversize pieces that the plan leaves out', async 
 
   expect(planText).toContain('Not in this plan: W2');
   expect(planText).toContain('Too long for the 3000 mm bar, so not planned: W1, Frame: 5000 mm');
+});
+
+it('names the openings that have no labels on a last label', async () => {
+  const workshop = await createTestWorkshop([[1400, 1]], [[1000, 1]]);
+  await workshop.planOpenings([workshop.openings[0]]);
+
+  const { labelsText } = await renderDocuments(workshop);
+
+  expect(labelsText).toMatch(/Not in this plan: W2$/);
 });
 
 it('field case 11: keeps a reference as text in the bar plan and the labels', async () => {

@@ -8,18 +8,16 @@ import {
   formatPercentage,
   formatPlanDetails,
 } from '@/domain/bar-plan/describePlan';
-import { listUncoveredOpenings } from '@/domain/bar-plan/planRequests';
 import { type OrderLine, type PlanSummary, summarizePlans } from '@/domain/bar-plan/planSummary';
 import { isCurrent, type PlanView, type ProjectPlans } from '@/domain/bar-plan/planViews';
-import { formatOpeningTitle } from '@/domain/opening/formatOpening';
 import { formatColor } from '@/domain/variant/variantColor';
 import { chunk } from '@/utils/chunk';
 
 import { buildPdfDocument, renderFacts } from './buildPdfDocument';
 import type { DocumentContext, PdfDocument } from './documentContext';
 import { html, type Html, type HtmlValue } from './html';
+import { listPlanOmissions } from './listPlanOmissions';
 import { BAR_LAYOUT_STYLES, renderBarLayout } from './renderBarLayout';
-import { renderLeftOutNotice } from './renderLeftOutNotice';
 import { renderTable } from './renderTable';
 
 const LAYOUTS_PER_BLOCK = 6;
@@ -33,22 +31,14 @@ export function buildBarPlanPdf(
 ): PdfDocument {
   const { t } = context;
   const currentViews = projectPlans.views.filter(isCurrent);
-  const outdatedViews = projectPlans.views.filter((view) => !isCurrent(view));
+  const omissions = listPlanOmissions(t, projectPlans, checkedKeys);
   const summary = summarizePlans(projectPlans.views, checkedKeys, minimumOffcutMm);
   return buildPdfDocument(context, {
     title: t('documents.barPlan'),
     styles: BAR_LAYOUT_STYLES,
     body: [
       renderSummary(t, summary),
-      renderNotice(
-        t('barPlan.document.outdated'),
-        outdatedViews.map(({ plan }) => formatMaterial(t, plan.group)),
-      ),
-      renderNotice(
-        t('barPlan.document.uncovered'),
-        listUncoveredOpenings(projectPlans, checkedKeys).map(formatOpeningTitle),
-      ),
-      renderLeftOutNotice(t, projectPlans.openings),
+      omissions.map(({ title, names }) => renderNotice(title, names)),
       renderOrderTable(t, summary.orderLines),
       currentViews.map((view) => renderPlan(t, view, checkedKeys)),
     ],

@@ -1,5 +1,8 @@
-import { formatMaterial } from '@/domain/bar-plan/describePlan';
-import type { PieceView, PlanView } from '@/domain/bar-plan/planViews';
+import type { TFunction } from 'i18next';
+
+import type { CheckedKeys } from '@/domain/bar-plan/cutProgress';
+import { formatMaterial, formatShortList } from '@/domain/bar-plan/describePlan';
+import type { PieceView, ProjectPlans } from '@/domain/bar-plan/planViews';
 import { listSawSteps, type SawStep } from '@/domain/bar-plan/sawSequence';
 import { formatPieceName } from '@/domain/material-lists/buildCuttingList';
 import { formatOpeningTitle } from '@/domain/opening/formatOpening';
@@ -7,6 +10,7 @@ import { chunk } from '@/utils/chunk';
 
 import { type DocumentContext, formatFileName, type PdfDocument } from './documentContext';
 import { html, type Html } from './html';
+import { listPlanOmissions, type PlanOmission } from './listPlanOmissions';
 import { renderCutShape } from './pieceColumns';
 
 // Avery L7160 and its equivalents: 3 columns and 7 rows of 63.5 x 38.1 mm on A4.
@@ -76,12 +80,21 @@ const LABEL_STYLES = html`<style>
   }
 </style>`;
 
-/** Gives one label for each piece of the current plans, in cutting order. */
-export function buildLabelsPdf(context: DocumentContext, views: readonly PlanView[]): PdfDocument {
-  const title = context.t('barPlan.labels.title');
-  const labels = listSawSteps(views).flatMap((step) =>
-    step.bar.pieces.map((piece) => renderLabel(context, step, piece)),
-  );
+type Content = { projectPlans: ProjectPlans; checkedKeys: CheckedKeys };
+
+/** Gives one label for each piece of the current plans, in cutting order, then their omissions. */
+export function buildLabelsPdf(
+  context: DocumentContext,
+  { projectPlans, checkedKeys }: Content,
+): PdfDocument {
+  const { t } = context;
+  const title = t('barPlan.labels.title');
+  const labels = [
+    ...listSawSteps(projectPlans.views).flatMap((step) =>
+      step.bar.pieces.map((piece) => renderLabel(context, step, piece)),
+    ),
+    ...listPlanOmissions(t, projectPlans, checkedKeys).map((each) => renderOmission(t, each)),
+  ];
   const markup = html`<!doctype html>
     <html lang="${context.language}">
       <head>
@@ -112,5 +125,11 @@ function renderLabel(
       <b>${t('barPlan.bar.title', { number: bar.index + 1 })}</b>
     </p>
     <p>${clientName} · ${project.name}</p>
+  </div>`;
+}
+
+function renderOmission(t: TFunction, { title, names }: PlanOmission): Html {
+  return html`<div class="label">
+    <span><b>${title}</b> ${formatShortList(t, names, '; ')}</span>
   </div>`;
 }

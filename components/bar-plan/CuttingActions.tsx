@@ -27,7 +27,7 @@ export function CuttingActions({
   if (steps.length === 0) return null;
 
   const isStarted = steps.some(({ bar }) => isBarStarted(bar, checkedKeys));
-  const build: BuildPdf = (context) => buildLabelsPdf(context, projectPlans.views);
+  const build: BuildPdf = (context) => buildLabelsPdf(context, { projectPlans, checkedKeys });
   return (
     <View style={styles.bar}>
       <Row style={styles.buttons}>

@@ -43,7 +43,14 @@ const config: ExpoConfig = {
     'expo-image',
     'expo-sqlite',
   ],
-  extra: { apiUrl: process.env.API_URL },
 };
 
-export default config;
+/** A function, since Expo loads this module once, before it sets NODE_ENV. */
+export default function getConfig(): ExpoConfig {
+  const apiUrl = process.env.API_URL ?? '';
+  // The app refuses such an address at launch, so a release built with it could never start.
+  if (process.env.NODE_ENV === 'production' && !apiUrl.startsWith('https://')) {
+    throw new Error(`API_URL must start with https:// in a release build, but is "${apiUrl}".`);
+  }
+  return { ...config, extra: { apiUrl } };
+}

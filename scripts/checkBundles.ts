@@ -18,6 +18,7 @@ function listSources(platform: string): string[] {
     );
 }
 
+process.env.API_URL ??= 'https://api.example.com';
 exportBundles(ROOT_DIRECTORY, [
   '--source-maps',
   `--output-dir=${OUTPUT_DIRECTORY}`,

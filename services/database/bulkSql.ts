@@ -1,5 +1,5 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { RecordType } from '@/types/records';
 import { groupBy } from '@/utils/groupBy';
@@ -32,6 +32,23 @@ export function buildKeyConditions(
 /** In an upsert, the value that the conflicting insert had for `column`. */
 export function getExcludedValue(column: SQLiteColumn): SQL {
   return sql`excluded.${sql.identifier(column.name)}`;
+}
+
+/**
+ * Returns a SELECT of `rows`, for an insert into `table`. Unlike drizzle's values(), it binds one
+ * parameter, which takes a fraction of the time for thousands of rows. Omitted columns are NULL.
+ */
+export function selectRowValues<Table extends SQLiteTable>(
+  table: Table,
+  rows: readonly Table['$inferInsert'][],
+): SQL {
+  const columns = Object.entries(getTableColumns(table));
+  const values = rows.map((row: Record<string, unknown>) =>
+    columns.map(([key, column]) => (row[key] == null ? null : column.mapToDriverValue(row[key]))),
+  );
+  const fields = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
+  // Without WHERE, SQLite parses the ON of an upsert as a join constraint.
+  return sql`SELECT ${fields} FROM json_each(${JSON.stringify(values)}) WHERE true`;
 }
 
 /** Calls `write` with slices of `rows` that each fit one statement; never with an empty one. */

@@ -32,6 +32,16 @@ test('queues a record once, however often it is edited', async () => {
   expect((await getSyncBacklog(store)).pendingByType).toEqual([{ type: 'client', count: 1 }]);
 });
 
+test.each(['"Baño" \\ 🪟', 'line\nbreak', '\u0000', '\ud83e', '007', 'null'])(
+  'stores the text %j unchanged',
+  async (notes) => {
+    const store = await createTestStore();
+    const client = buildClient({ notes });
+    await store.transaction((tx) => tx.save('client', client));
+    expect(await store.get('client', client.id)).toEqual(client);
+  },
+);
+
 test('advances updated_at by 1 ms when the clock has gone back', async () => {
   const store = await createTestStore();
   const client = buildClient();

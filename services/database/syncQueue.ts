@@ -1,6 +1,6 @@
 import type { RecordType, SyncRecord } from '@/types/records';
 
-import { formatRecordKey, getExcludedValue, writeInChunks } from './bulkSql';
+import { formatRecordKey, getExcludedValue, selectRowValues, writeInChunks } from './bulkSql';
 import type { WriteContext } from './database';
 import { syncQueue } from './schema';
 import { RecordTooLargeError } from './storeErrors';
@@ -43,7 +43,7 @@ export async function enqueueRecords(
     changedTopics.add('sync_queue').add('pending_records');
     return db
       .insert(syncQueue)
-      .values(chunk)
+      .select(selectRowValues(syncQueue, chunk))
       .onConflictDoUpdate({
         target: [syncQueue.type, syncQueue.id],
         set: { byte_count: getExcludedValue(syncQueue.byte_count), error_code: null },

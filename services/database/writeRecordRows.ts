@@ -1,4 +1,4 @@
-import { buildKeyConditions, getExcludedValue, writeInChunks } from './bulkSql';
+import { buildKeyConditions, getExcludedValue, selectRowValues, writeInChunks } from './bulkSql';
 import type { WriteContext } from './database';
 import type { RecordRow } from './recordRows';
 import { refreshSummaries } from './refreshSummaries';
@@ -23,7 +23,7 @@ export async function writeRecordRows(
   await writeInChunks(nextRows, (chunk) =>
     context.db
       .insert(records)
-      .values(chunk)
+      .select(selectRowValues(records, chunk))
       .onConflictDoUpdate({
         target: [records.type, records.id],
         set: {

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import axios from 'axios';
 import WebSocket from 'ws';
 
 import { logIn, signUp } from '@/services/api/authApi';
@@ -12,8 +11,6 @@ import type { Role, SyncRecord } from '@/types/records';
 
 // Node 20 has no global WebSocket.
 Object.assign(globalThis, { WebSocket });
-// The API closes an idle connection after 5 s, which would race with its reuse.
-axios.defaults.headers.common.Connection = 'close';
 
 const PASSWORD = 'correct horse battery';
 

@@ -6,6 +6,7 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Row } from '@/components/ui/Row';
 import { colors, radii, spacing } from '@/constants/theme';
 import type { ChangedFields } from '@/domain/sync/listChangedFields';
+import { formatColor } from '@/domain/variant/variantColor';
 
 const EMPTY_VALUE = '–';
 
@@ -26,7 +27,10 @@ export function ChangedFieldsTable({ changes: { values, names }, beforeHeading }
           <Caption text={afterHeading} />
         </Row>
       )}
-      {values.map(({ field, before, after }) => {
+      {values.map(({ field, ...change }) => {
+        const formatValue = (value: string) =>
+          field === 'color' ? formatColor(t, { color: value, finish: '' }) : value;
+        const [before, after] = [formatValue(change.before), formatValue(change.after)];
         const label = t(`sync.field.${field}`);
         const spokenLabel = `${label}. ${beforeHeading}: ${before}. ${afterHeading}: ${after}`;
         return (

@@ -13,17 +13,24 @@ import { useCanWrite } from '@/hooks/useCanWrite';
 import type { NoticeItem } from '@/services/sync/reviewItems';
 
 import { ChangedFieldsTable } from './ChangedFieldsTable';
-import { describeCutPieceWarning, describeNotice } from './describeNotice';
+import { describeNotice } from './describeNotice';
+import { HandChange } from './HandChange';
 import { ItemTitle } from './ItemTitle';
 import type { ReviewActions } from './useReviewActions';
 
 type Props = { item: NoticeItem; actions: ReviewActions };
 
+const CUT_PIECE_WARNING_KEYS = {
+  remeasured: 'sync.notice.checksReset',
+  hand_changed: 'sync.notice.cutForOldHand',
+  color_changed: 'sync.notice.cutInOldColor',
+} as const;
+
 export function NoticeCard({ item, actions }: Props) {
   const { t, i18n } = useTranslation();
   const { member } = useSession();
   const { previous_record, current_record } = item;
-  const cutPieceWarning = describeCutPieceWarning(t, item);
+  const cutPieceWarning = item.kind !== 'replaced' && t(CUT_PIECE_WARNING_KEYS[item.kind]);
   const canRestore = useCanWrite(previous_record.type) && !cutPieceWarning;
   const name = describeRecord(t, previous_record);
   const time = formatSyncTime(current_record.updated_at, i18n.language);
@@ -41,6 +48,7 @@ export function NoticeCard({ item, actions }: Props) {
       />
       <AppText variant="label">{`${describeNotice(t, item, member.user_id)} · ${time}`}</AppText>
       {cutPieceWarning && <Banner tone="warning" message={cutPieceWarning} />}
+      <HandChange notice={item} />
       <ChangedFieldsTable
         changes={listChangedFields(previous_record, current_record)}
         beforeHeading={t(cutPieceWarning ? 'sync.notice.before' : 'sync.notice.yours')}

@@ -123,3 +123,17 @@ test('tells a workshop member who remeasured an opening, without Restore', async
   expect(await screen.findByText(/^Remeasured by Sam Reed · /)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Restore/ })).toBeNull();
 });
+
+test('shows a workshop member the new mounting side of an opening that they cut', async () => {
+  const opening = buildOpening({ mount_side: 'internal' });
+  const { store, receiveEdit } = await renderWithActions({
+    role: 'workshop',
+    records: [['opening', opening]],
+  });
+  await act(() => setPiecesChecked(store, listPieceUnits(opening), true));
+  await receiveEdit('opening', { ...opening, mount_side: 'external' });
+
+  await pressButton('Sync status: Synced, 1 notice');
+
+  expect(await screen.findByText('Now: Seen from inside; external mounting')).toBeOnTheScreen();
+});

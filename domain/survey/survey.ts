@@ -19,7 +19,7 @@ export function formatSignedBy(t: TFunction, language: string, signature: Survey
     month: 'long',
     year: 'numeric',
     hour: 'numeric',
-    minute: '2-digit',
+    minute: 'numeric',
   });
   return t('survey.signature.signedBy', { name: signature.signer_name, date });
 }

@@ -4,6 +4,6 @@ export function formatSyncTime(timestamp: string, language: string): string {
     month: 'short',
     day: 'numeric',
     hour: 'numeric',
-    minute: '2-digit',
+    minute: 'numeric',
   });
 }

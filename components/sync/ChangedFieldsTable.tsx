@@ -6,7 +6,7 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Row } from '@/components/ui/Row';
 import { colors, radii, spacing } from '@/constants/theme';
 import type { ChangedFields } from '@/domain/sync/listChangedFields';
-import { formatColor } from '@/domain/variant/variantColor';
+import { formatColorName } from '@/domain/variant/variantColor';
 
 const EMPTY_VALUE = '–';
 
@@ -29,7 +29,7 @@ export function ChangedFieldsTable({ changes: { values, names }, beforeHeading }
       )}
       {values.map(({ field, ...change }) => {
         const formatValue = (value: string) =>
-          field === 'color' ? formatColor(t, { color: value, finish: '' }) : value;
+          field === 'color' ? formatColorName(t, value) : value;
         const [before, after] = [formatValue(change.before), formatValue(change.after)];
         const label = t(`sync.field.${field}`);
         const spokenLabel = `${label}. ${beforeHeading}: ${before}. ${afterHeading}: ${after}`;

@@ -27,11 +27,16 @@ export function getColorKey({ color, finish }: Pick<Variant, 'color' | 'finish'>
   return JSON.stringify([color, finish]).toLowerCase();
 }
 
+/** Translates a preset, and returns any other colour as it was typed. */
+export function formatColorName(t: TFunction, color: string): string {
+  return isPresetColor(color) ? t(`common.color.${color}`) : color;
+}
+
 /** Formats a colour and finish, such as "Anthracite, matt" or "RAL 5010". */
 export function formatColor(
   t: TFunction,
   { color, finish }: Pick<Variant, 'color' | 'finish'>,
 ): string {
-  const colorName = isPresetColor(color) ? t(`common.color.${color}`) : color;
+  const colorName = formatColorName(t, color);
   return finish ? `${colorName}, ${finish}` : colorName;
 }

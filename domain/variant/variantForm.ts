@@ -7,7 +7,7 @@ import type { Variant } from '@/types/records';
 import { normalizeSearchText } from '@/utils/normalizeSearchText';
 
 import { parseColor } from './parseColor';
-import { formatColor } from './variantColor';
+import { formatColor, formatColorName } from './variantColor';
 
 export type VariantFormValues = Pick<Variant, 'name' | 'color' | 'finish'>;
 
@@ -52,6 +52,6 @@ export function toVariantFormValues(t: TFunction, variant: Variant): VariantForm
   return {
     name: name === formatColor(t, variant) ? '' : name,
     finish,
-    color: formatColor(t, { color, finish: '' }),
+    color: formatColorName(t, color),
   };
 }

@@ -36,7 +36,7 @@ export function getExcludedValue(column: SQLiteColumn): SQL {
 
 /**
  * Returns a SELECT of `rows`, for an insert into `table`. Unlike drizzle's values(), it binds one
- * parameter, which takes a fraction of the time for thousands of rows. Omitted columns are NULL.
+ * parameter, which is faster for thousands of rows. Omitted columns are NULL.
  */
 export function selectRowValues<Table extends SQLiteTable>(
   table: Table,

@@ -1,4 +1,4 @@
-import { Fragment, useRef } from 'react';
+import { Fragment, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -47,20 +47,24 @@ export function OpeningEditorView({ start, onClose, onOpenDrawing, onRecalculate
   const { saveAndClose, saveAndStartNext, isWriting } = useSaveOpening(editor, {
     confirmCheckReset,
     onClose: closeAfterSave,
-    onNext: focusWidth,
   });
   const discardDraft = useDraftStorage(editor, isWriting);
   const guard = useUnsavedChangesGuard(editor.hasChanges || media.isCapturing, discardDraft);
   const { isSubmitting } = form.formState;
 
+  // Width takes the focus once the next opening has rendered. Until then it holds the saved value.
+  const nextOpeningId = openingId === start.draft.openingId ? null : openingId;
+  const focusWidth = useEffectEvent(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    form.setFocus('width_mm');
+  });
+  useEffect(() => {
+    if (nextOpeningId) focusWidth();
+  }, [nextOpeningId]);
+
   function closeAfterSave(): void {
     guard.allowLeaving();
     onClose();
-  }
-
-  function focusWidth(): void {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-    form.setFocus('width_mm');
   }
 
   function scrollToCard(y: number): void {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { renderComponent } from '@/test/renderComponent';
@@ -29,4 +29,25 @@ test('keeps its box as the native parent, so that Android selects no text during
   expect(screen.UNSAFE_getAllByProps({ collapsable: false }).at(-1)).toContainElement(
     screen.getByLabelText('Width'),
   );
+});
+
+describe('select-all on focus', () => {
+  test('applies to a measurement that has a value', () => {
+    renderComponent(<TextField label="Width" isMeasurement value="1200" />);
+
+    expect(screen.getByLabelText('Width')).toHaveProp('selectTextOnFocus', true);
+  });
+
+  test('does not apply to an empty measurement', () => {
+    renderComponent(<TextField label="Width" isMeasurement value="" />);
+
+    expect(screen.getByLabelText('Width')).toHaveProp('selectTextOnFocus', false);
+  });
+
+  test('does not apply once the measurement has the focus', () => {
+    renderComponent(<TextField label="Width" isMeasurement value="12" />);
+    fireEvent(screen.getByLabelText('Width'), 'focus');
+
+    expect(screen.getByLabelText('Width')).toHaveProp('selectTextOnFocus', false);
+  });
 });

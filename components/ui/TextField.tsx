@@ -44,7 +44,7 @@ export function TextField({
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const inputProps = { ...(isMeasurement && MEASUREMENT_PROPS), ...otherProps };
-  const { readOnly, multiline, returnKeyType } = inputProps;
+  const { readOnly, multiline, returnKeyType, selectTextOnFocus, value } = inputProps;
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
       <View
@@ -70,6 +70,9 @@ export function TextField({
             returnKeyType === 'next' ? 'common.actions.next' : 'common.actions.done',
           )}
           {...inputProps}
+          // The selection can be applied after the first digits, and the next digit replaces them.
+          // So it is requested only for text that exists before the focus.
+          selectTextOnFocus={selectTextOnFocus && !isFocused && !!value}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

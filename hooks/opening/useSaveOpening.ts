@@ -19,7 +19,6 @@ import type { OpeningEditor } from './useOpeningEditor';
 type Callbacks = {
   confirmCheckReset: (checkReset: CheckReset) => Promise<boolean>;
   onClose: () => void;
-  onNext: () => void;
 };
 
 type Result = {
@@ -73,10 +72,6 @@ export function useSaveOpening(editor: OpeningEditor, callbacks: Callbacks): Res
   return {
     isWriting: writtenOpeningId === draft.openingId,
     saveAndClose: () => submitForm(callbacks.onClose),
-    saveAndStartNext: () =>
-      submitForm((opening) => {
-        editor.startNextOpening(opening);
-        callbacks.onNext();
-      }),
+    saveAndStartNext: () => submitForm(editor.startNextOpening),
   };
 }

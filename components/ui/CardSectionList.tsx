@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type ScrollViewProps, SectionList, StyleSheet, View } from 'react-native';
+import {
+  type ScrollViewProps,
+  SectionList,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { colors, radii, spacing } from '@/constants/theme';
 
@@ -20,6 +26,9 @@ type Props<Row, ListGroup extends Group<Row>> = {
   isForm?: boolean;
 };
 
+/** The least mean height of a list cell. A group's header and its thin footer are cells too. */
+const MEAN_CELL_HEIGHT = 36;
+
 const FORM_PROPS = {
   renderScrollComponent: (scrollProps: ScrollViewProps) => <FormScrollView {...scrollProps} />,
   // On Android, clipping detaches an off-screen input and so takes its focus.
@@ -37,6 +46,7 @@ export function CardSectionList<Row, ListGroup extends Group<Row>>({
   emptyState,
   isForm,
 }: Props<Row, ListGroup>) {
+  const { height } = useWindowDimensions();
   return (
     <SectionList
       sections={groups.map((group) => ({ key: group.key, data: group.rows, group }))}
@@ -54,7 +64,7 @@ export function CardSectionList<Row, ListGroup extends Group<Row>>({
       ListFooterComponent={footer}
       ListEmptyComponent={emptyState}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={24}
+      initialNumToRender={Math.ceil(height / MEAN_CELL_HEIGHT)}
       // Also applies to a sheet rendered in `header`, whose taps this list would otherwise capture.
       keyboardShouldPersistTaps="handled"
       {...(isForm && FORM_PROPS)}

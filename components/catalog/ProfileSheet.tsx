@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Row } from '@/components/ui/Row';
@@ -55,6 +56,7 @@ export function ProfileSheet({
     defaultValues: profile ? toProfileFormValues(profile) : buildNewProfileValues(profiles.at(-1)),
   });
   const { control } = form;
+  const codeInputRef = useRef<TextInput>(null);
   const role = useController({ control, name: 'role' }).field;
   const repetition = useController({ control, name: 'repetition' }).field;
   const { scope } = repetition.value;
@@ -82,7 +84,7 @@ export function ProfileSheet({
   function submitAndStartNext(fields: ProfileFields): void {
     onSubmit(fields);
     onNext();
-    form.setFocus('code');
+    codeInputRef.current?.focus();
     form.reset(buildNewProfileValues(fields));
   }
 
@@ -92,7 +94,7 @@ export function ProfileSheet({
       summary={<ProfileSummary control={control} />}
       hasUnsavedChanges={form.formState.isDirty}
       onSubmit={form.handleSubmit(submitAndClose)}
-      onSubmitAndNext={canAddNext ? form.handleSubmit(submitAndStartNext) : undefined}
+      onSubmitAndNext={canAddNext ? () => form.handleSubmit(submitAndStartNext)() : undefined}
       onRemove={profile && onRemove}
       onClose={onClose}
     >
@@ -100,6 +102,7 @@ export function ProfileSheet({
         <FormTextField
           control={control}
           name="code"
+          inputRef={codeInputRef}
           label={t('catalog.profile.code')}
           autoCapitalize="characters"
           autoCorrect={false}

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getSetting } from '@/services/database/repositories/settings';
+import { buildClient } from '@/test/factories';
 import { FakeApiError } from '@/test/fakeServer/fakeHttp';
 import { fillField, pressButton, pressModalButton } from '@/test/formActions';
 import { renderApp } from '@/test/renderApp';
@@ -63,6 +64,17 @@ test("shows a surveyor the company's settings read-only", async () => {
 
   expect(await screen.findByText('Points to the handle · Seen from inside')).toBeVisible();
   expect(screen.queryByRole('button', { name: /Drawings|Company name/ })).toBeNull();
+});
+
+test('warns of unsynced work that is counted after the sign-out dialog opened', async () => {
+  const { deviceServices, store } = await renderApp({ route });
+  act(() => deviceServices.connectivity.setOnline(false));
+  await pressButton('Sign out');
+  await screen.findByText('You will need a connection to sign in again.');
+
+  await act(() => store.transaction((tx) => tx.save('client', buildClient())));
+
+  expect(await screen.findByText(/^1 change is only on this device/)).toBeVisible();
 });
 
 test('shows a wrong current password at its field', async () => {

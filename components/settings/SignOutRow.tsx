@@ -1,28 +1,22 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListRow } from '@/components/ui/ListRow';
-import { useConfirmation } from '@/components/ui/useConfirmation';
 import { useAuth } from '@/contexts/AuthContext';
 import { useUnsyncedCount } from '@/hooks/settings/useUnsyncedCount';
 
+/** The dialog follows the unsynced count, which can change while it is open. */
 export function SignOutRow() {
   const { t } = useTranslation();
   const { signOut } = useAuth();
   const count = useUnsyncedCount();
-  const { requestConfirmation, confirmationDialog } = useConfirmation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const hasUnsyncedWork = count > 0;
 
-  async function confirmSignOut(): Promise<void> {
-    const hasUnsyncedWork = count > 0;
-    const isConfirmed = await requestConfirmation({
-      title: t(hasUnsyncedWork ? 'settings.signOut.unsyncedTitle' : 'settings.signOut.title'),
-      message: hasUnsyncedWork
-        ? t('settings.signOut.unsyncedMessage', { count })
-        : t('settings.signOut.message'),
-      confirmLabel: t('settings.signOut.action'),
-      icon: hasUnsyncedWork ? 'cloud-offline-outline' : 'log-out-outline',
-      isDestructive: hasUnsyncedWork,
-    });
-    if (isConfirmed) await signOut();
+  function confirmSignOut(): void {
+    setIsConfirming(false);
+    void signOut();
   }
 
   return (
@@ -31,9 +25,23 @@ export function SignOutRow() {
         icon="log-out-outline"
         title={t('settings.signOut.action')}
         trailing={null}
-        onPress={confirmSignOut}
+        onPress={() => setIsConfirming(true)}
       />
-      {confirmationDialog}
+      {isConfirming && (
+        <ConfirmDialog
+          title={t(hasUnsyncedWork ? 'settings.signOut.unsyncedTitle' : 'settings.signOut.title')}
+          message={
+            hasUnsyncedWork
+              ? t('settings.signOut.unsyncedMessage', { count })
+              : t('settings.signOut.message')
+          }
+          confirmLabel={t('settings.signOut.action')}
+          icon={hasUnsyncedWork ? 'cloud-offline-outline' : 'log-out-outline'}
+          isDestructive={hasUnsyncedWork}
+          onConfirm={confirmSignOut}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }

@@ -127,6 +127,33 @@ test('saves a photo that is still being compressed when Save is pressed', async 
   await waitForSavedCount(1);
 });
 
+test('shows a photo only once its draft is written', async () => {
+  const { store, pickPhotos } = await openEditor();
+  await screen.findByRole('button', { name: 'Gallery' });
+  let finishWrite;
+  jest
+    .spyOn(store, 'transaction')
+    .mockImplementationOnce(() => new Promise((resolve) => (finishWrite = resolve)));
+
+  await pickPhotos('a');
+  await waitFor(() => expect(finishWrite).toBeDefined());
+  expect(screen.queryByRole('button', { name: /^Photo 1 of 1/ })).toBeNull();
+
+  await act(async () => finishWrite());
+  expect(await screen.findByRole('button', { name: /^Photo 1 of 1/ })).toBeOnTheScreen();
+});
+
+test('keeps a photo in the form when the draft cannot be written', async () => {
+  const { store, pickPhotos } = await openEditor();
+  await screen.findByRole('button', { name: 'Gallery' });
+  jest.spyOn(store, 'transaction').mockRejectedValue(new Error('disk full'));
+
+  await pickPhotos('a');
+
+  expect(await screen.findByRole('button', { name: /^Photo 1 of 1/ })).toBeOnTheScreen();
+  expect(await screen.findByText(/^Your changes could not be backed up/)).toBeOnTheScreen();
+});
+
 test('deletes the files of a discarded form', async () => {
   const app = await openEditor();
   await app.pickPhotos('a');

@@ -21,6 +21,8 @@ type Options = {
   openingId: string;
   changes: MediaChanges;
   onChange: (changes: MediaChanges) => void;
+  /** Writes `changes` to the draft. */
+  storeChanges: (changes: MediaChanges) => Promise<void>;
 };
 
 export type OpeningMedia = ReturnType<typeof useOpeningMedia>;
@@ -37,7 +39,7 @@ function useAttachments(openingId: string, { added, removedIds }: MediaChanges):
 }
 
 /** Captures and removes an opening's media. The caller stores `changes` and saves them. */
-export function useOpeningMedia({ openingId, changes, onChange }: Options) {
+export function useOpeningMedia({ openingId, changes, ...callbacks }: Options) {
   const context = useMediaContext();
   const { camera, audio } = context.deviceServices;
   const attachments = useAttachments(openingId, changes);
@@ -46,21 +48,30 @@ export function useOpeningMedia({ openingId, changes, onChange }: Options) {
 
   // A capture ends several renders after it starts, and two can end before the next render.
   const latestChanges = useRef(changes);
-  const latestOnChange = useRef(onChange);
+  const latestCallbacks = useRef(callbacks);
   const isDiscarding = useRef(false);
   useLayoutEffect(() => {
     latestChanges.current = changes;
   }, [changes]);
   useLayoutEffect(() => {
-    latestOnChange.current = onChange;
+    latestCallbacks.current = callbacks;
   });
 
   function setChanges(nextChanges: MediaChanges): void {
     latestChanges.current = nextChanges;
-    if (!isDiscarding.current) latestOnChange.current(nextChanges);
+    if (!isDiscarding.current) latestCallbacks.current.onChange(nextChanges);
   }
 
-  const addCaptured = (media: CapturedMedia) => setChanges(addMedia(latestChanges.current, media));
+  /** Stores the capture before showing it, so that what is on screen survives a kill. */
+  async function addCaptured(media: CapturedMedia): Promise<void> {
+    if (!isDiscarding.current) {
+      const write = latestCallbacks.current.storeChanges(addMedia(latestChanges.current, media));
+      // After a failure the capture can still be saved, and the next draft write shows the error.
+      await write.catch(() => undefined);
+    }
+    setChanges(addMedia(latestChanges.current, media));
+  }
+
   const { waitForImports, ...photoImport } = usePhotoImport(addCaptured);
   const { startedAtMs, startRecording, stopRecording } = useVoiceRecording(addCaptured);
   const isRecording = startedAtMs !== null;

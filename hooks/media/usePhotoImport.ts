@@ -16,7 +16,7 @@ type PhotoImport = {
 };
 
 /** Compresses photos one at a time, which keeps their order and bounds the memory used. */
-export function usePhotoImport(onImported: (media: CapturedMedia) => void): PhotoImport {
+export function usePhotoImport(onImported: (media: CapturedMedia) => Promise<void>): PhotoImport {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const context = useMediaContext();
@@ -29,7 +29,7 @@ export function usePhotoImport(onImported: (media: CapturedMedia) => void): Phot
 
   async function runImport(uri: string): Promise<boolean> {
     try {
-      onImported(await storePhoto(context, uri));
+      await onImported(await storePhoto(context, uri));
       return true;
     } catch {
       showFailure();

@@ -15,7 +15,9 @@ type VoiceRecording = {
   stopRecording: () => Promise<void>;
 };
 
-export function useVoiceRecording(onRecorded: (media: CapturedMedia) => void): VoiceRecording {
+export function useVoiceRecording(
+  onRecorded: (media: CapturedMedia) => Promise<void>,
+): VoiceRecording {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const context = useMediaContext();
@@ -47,7 +49,7 @@ export function useVoiceRecording(onRecorded: (media: CapturedMedia) => void): V
       if (!isRecorderActive.current) return;
       isRecorderActive.current = false;
       try {
-        onRecorded(await storeVoiceNote(context, await recorder.stop()));
+        await onRecorded(await storeVoiceNote(context, await recorder.stop()));
       } finally {
         setStartedAtMs(null);
       }

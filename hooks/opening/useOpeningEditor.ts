@@ -3,10 +3,12 @@ import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
+import { useSession } from '@/contexts/SessionContext';
 import { hasMediaChanges } from '@/domain/media/mediaChanges';
 import { type OpeningFormContext, toFormValues } from '@/domain/opening-form/formValues';
 import { createDraft, type OpeningDraft } from '@/domain/opening-form/openingDraft';
 import { type OpeningMedia, useOpeningMedia } from '@/hooks/media/useOpeningMedia';
+import { saveOpeningDraft } from '@/services/database/repositories/openingDrafts';
 import type { Opening } from '@/types/records';
 
 import type { EditorStart } from './useEditorStart';
@@ -29,17 +31,24 @@ export type OpeningEditor = {
 export function useOpeningEditor({ context, draft: firstDraft }: EditorStart): OpeningEditor {
   const { t } = useTranslation();
   const { createId } = useDeviceServices();
+  const { store } = useSession();
   const [{ openingId, projectId, initialValues }, setStartDraft] = useState(firstDraft);
   const [mediaChanges, setMediaChanges] = useState(firstDraft.mediaChanges);
   const stored = context.openings.find(({ id }) => id === openingId) ?? null;
   const form = useOpeningForm(firstDraft.values, context, stored);
-  const media = useOpeningMedia({ openingId, changes: mediaChanges, onChange: setMediaChanges });
 
   const { values } = form;
   const draft = useMemo(
     () => ({ openingId, projectId, initialValues, values, mediaChanges }),
     [openingId, projectId, initialValues, values, mediaChanges],
   );
+  const media = useOpeningMedia({
+    openingId,
+    changes: mediaChanges,
+    onChange: setMediaChanges,
+    storeChanges: (changes) =>
+      store.transaction((tx) => saveOpeningDraft(tx, { ...draft, mediaChanges: changes })),
+  });
   const hasChangedValues = !dequal(values, initialValues);
   const storedValues = stored && toFormValues(stored);
   const hasNewerVersion =
